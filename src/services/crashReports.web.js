@@ -1,0 +1,4 @@
+// The browser preview reports nothing.
+export const startCrashReports = () => {};
+
+export const reportError = () => {};
