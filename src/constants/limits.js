@@ -1,0 +1,10 @@
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
+export const MAX_LINES = 300;
+export const MAX_LIST_ITEMS = 50;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_CONTACT_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 10000;
+export const MAX_SERVINGS = 1000;
+export const MAX_WHOLE_DIGITS = 12;
+export const MARGIN_CEILING = 95;
+export const STORED_PLACES = 4;

@@ -1,0 +1,12 @@
+import {addDays} from 'date-fns/addDays';
+import {lightFormat} from 'date-fns/lightFormat';
+
+// A due time is the local wall clock and a payment date is a plain day, so both
+// read the same in every time zone.
+export const wallClockOf = date => lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
+
+export const dayOf = date => lightFormat(date, 'yyyy-MM-dd');
+
+export const timestamp = () => new Date().toISOString();
+
+export const suggestedDueAt = () => `${dayOf(addDays(new Date(), 7))}T12:00:00`;

@@ -1,0 +1,143 @@
+import {CURRENCY_SIGNS} from '../../constants/currencies';
+import {MAX_WHOLE_DIGITS, STORED_PLACES} from '../../constants/limits';
+import Problem from '../Problem';
+import {exact, fitsPlaces} from './exact';
+
+const LONGEST_TEXT = 120;
+const CEILING = exact(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
+
+// The code point of zero in each script whose digits a phone keypad can offer.
+const DIGIT_ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66,
+  0xe50, 0xed0, 0xf20, 0x1040, 0x17e0,
+];
+const LAKH_COUNTRIES = ['IN', 'BD', 'BT', 'LK', 'NP', 'PK'];
+
+const plainDigit = character => {
+  const code = character.charCodeAt(0);
+  const zero = DIGIT_ZEROS.find(first => code >= first && code < first + 10);
+  return zero ? String(code - zero) : character;
+};
+
+// NFKC turns "½" into "1⁄2" and wide digits and spaces into plain ones, so a
+// fraction sign is first parted from the digit before it.
+const tidy = typed =>
+  typed
+    .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+/g, ' $&')
+    .normalize('NFKC')
+    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u0660-\u17e9]/g, plainDigit)
+    .replace(/[⁄∕]/g, '/')
+    .replace(/[‐‒–—−]/g, '-')
+    .replace(/[’‘ʼ]/g, "'")
+    .replace(/،/g, ',')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const withoutSign = (text, signs) => {
+  const lower = text.toLowerCase();
+  const sign = signs
+    .map(each => each.toLowerCase())
+    .sort((a, b) => b.length - a.length)
+    .find(each => lower.startsWith(each) || lower.endsWith(each));
+  if (!sign) return text;
+  return (
+    lower.startsWith(sign)
+      ? text.slice(sign.length)
+      : text.slice(0, -sign.length)
+  ).trim();
+};
+
+const isGrouped = (whole, locale) => {
+  const signs = whole.match(/\D/g);
+  const shape = whole.replace(/\D/g, ',');
+  return (
+    signs.every(sign => sign === signs[0]) &&
+    (/^[1-9]\d{0,2}(,\d{3})+$/.test(shape) ||
+      (LAKH_COUNTRIES.includes(locale.country) &&
+        /^[1-9]\d?(,\d\d)+,\d{3}$/.test(shape)))
+  );
+};
+
+const joinDigits = (whole, decimals, locale) => {
+  if (/[.,]/.test(decimals)) {
+    throw new Problem('marks', {example: `1234${locale.decimal}56`});
+  }
+  if (/\D/.test(decimals) || (/\D/.test(whole) && !isGrouped(whole, locale))) {
+    throw new Problem('groups');
+  }
+  return exact(`0${whole.replace(/\D/g, '')}.${decimals}0`);
+};
+
+const readDecimal = (text, locale) => {
+  if (!/^[\d.,٫٬' ]+$/.test(text) || !/\d/.test(text)) {
+    throw new Problem('notANumber');
+  }
+  const sides = text.replace(/٫/g, locale.decimal).split(locale.decimal);
+  if (sides.length > 2) throw new Problem('twoDecimalMarks');
+  if (sides.length === 2) return joinDigits(sides[0], sides[1], locale);
+
+  // Without the locale's own mark, one other mark may stand in for it, because
+  // some keypads offer only that one.
+  const marks = text.match(/[.,]/g) ?? [];
+  const last = marks[marks.length - 1];
+  if (!last || marks.indexOf(last) < marks.length - 1) {
+    return joinDigits(text, '', locale);
+  }
+  const [whole, decimals] = text.split(last);
+  const asDecimal = joinDigits(whole, decimals, locale);
+  if (!isGrouped(text, locale)) return asDecimal;
+  throw new Problem('ambiguous', {
+    readings: [joinDigits(text, '', locale), asDecimal],
+  });
+};
+
+const readFraction = text => {
+  const match = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/.exec(text);
+  if (!match) return null;
+  const [, whole = '0', top, bottom] = match;
+  if (!/[1-9]/.test(bottom)) throw new Problem('notANumber');
+  const part = exact(top).div(exact(bottom));
+  if (match[1] && part.gte(1)) throw new Problem('range');
+  return part.add(exact(whole));
+};
+
+const readClock = text => {
+  const match = /^(\d*):(\d\d)$/.exec(text);
+  if (!match) return null;
+  if (Number(match[2]) > 59) throw new Problem('minutes');
+  return exact(`${match[2]}/60`).add(exact(`0${match[1]}`));
+};
+
+const readDigits = (text, locale, {fractions, places = STORED_PLACES}) => {
+  if (/^-\D{0,4}\d/.test(text)) throw new Problem('negative');
+  if (/^[\d.,/ ]+-[\d.,/ ]+$/.test(text)) throw new Problem('range');
+  if (!fractions && /^[\d ]+\/\d+$/.test(text))
+    throw new Problem('noFractions');
+  if (/[$£¥€\u20a0-\u20c0]/.test(text)) throw new Problem('foreignSign');
+  const value = readDecimal(text, locale);
+  if (!fitsPlaces(value, places)) {
+    throw new Problem(places ? 'places' : 'whole', {places});
+  }
+  return value;
+};
+
+// Reads what was typed in a number field as an exact value, or null if nothing
+// was. Throws a Problem that names the cause.
+// Options: `fractions` (1 1/2), `clock` (1:30), `percent`, `currency`, `places`.
+export const readNumber = (typed, locale, options = {}) => {
+  if (typed.length > LONGEST_TEXT) throw new Problem('tooLarge');
+  const tidied = tidy(typed);
+  if (!tidied) return null;
+  const {currency, percent, fractions, clock} = options;
+  const text = withoutSign(tidied, [
+    ...(currency ? [currency, ...CURRENCY_SIGNS[currency]] : []),
+    ...(percent ? ['%', '٪'] : []),
+  ]);
+  const value =
+    (fractions && readFraction(text)) ||
+    (clock && readClock(text)) ||
+    readDigits(text, locale, options);
+  if (value.gte(CEILING)) throw new Problem('tooLarge');
+  return value;
+};

@@ -1,0 +1,30 @@
+import {sameData} from '../collections';
+import {exact, storedText} from '../numbers/exact';
+import {payable} from '../numbers/money';
+import {contentsOf} from './snapshots';
+
+export const priceToHold = ({suggested}, currency) =>
+  storedText(payable(suggested, currency));
+
+const whatIsPriced = ({order, lines}) => [
+  order.servings,
+  order.parts.map(part => [part.baseServings, part.servings]),
+  contentsOf(lines).sort(),
+  order.exactHours ?? order.labourHours,
+  order.hourlyRate,
+  order.decorationCost,
+  order.overheadCost,
+  order.marginPct,
+];
+
+// True when the baker changed the cake or its costs but left the agreed price,
+// and the suggestion no longer matches it.
+export const outgrewAgreedPrice = (saved, edited, figures) => {
+  const {agreedPrice, currency} = edited.order;
+  return (
+    agreedPrice !== null &&
+    agreedPrice === saved.order.agreedPrice &&
+    !exact(agreedPrice).equals(payable(figures.suggested, currency)) &&
+    !sameData(whatIsPriced(saved), whatIsPriced(edited))
+  );
+};

@@ -1,0 +1,132 @@
+import {MAX_NAME_LENGTH} from '../../constants/limits';
+import {bucketBy, sameData} from '../collections';
+import {amountOf, pricedFrom} from '../costing/lineCost';
+import {sameCostBasis} from '../costing/priceChanges';
+import {newId} from '../newId';
+import Problem from '../Problem';
+
+// A "cake" is the {parts, lines} of an order. A line's `part` is the index of
+// the recipe snapshot that it belongs to.
+
+const copyOfLine = ({amount, exactAmount, unit}) => ({
+  id: newId(),
+  amount,
+  exactAmount,
+  unit,
+});
+
+export const linesOfPart = (lines, at) =>
+  lines.filter(line => line.part === at);
+
+// Puts a snapshot of a recipe, at today's prices, in place of part `at`. An
+// index past the end adds a part.
+export const withRecipeAt = (
+  cake,
+  at,
+  recipe,
+  recipeLines,
+  ingredientsById,
+) => {
+  const parts = [...cake.parts];
+  parts[at] = {
+    name: recipe.name,
+    baseServings: recipe.baseServings,
+    servings: cake.parts[at]?.servings ?? null,
+    recipeId: recipe.id,
+    recipeRevision: recipe.revision,
+  };
+  const snapshot = recipeLines.map(line =>
+    pricedFrom(
+      {...copyOfLine(line), part: at},
+      ingredientsById.get(line.ingredientId),
+    ),
+  );
+  return {
+    parts,
+    lines: [...cake.lines.filter(line => line.part !== at), ...snapshot],
+  };
+};
+
+export const withoutPart = ({parts, lines}, at) => ({
+  parts: parts.filter((_, index) => index !== at),
+  lines: lines
+    .filter(line => line.part !== at)
+    .map(line => (line.part > at ? {...line, part: line.part - 1} : line)),
+});
+
+// What goes into the bowl, whatever it costs.
+export const contentsOf = lines =>
+  lines.map(line => [
+    line.part,
+    line.ingredientId,
+    line.exactAmount ?? line.amount,
+    line.unit,
+  ]);
+
+// How a recipe that was edited since the snapshot differs from the part, by
+// ingredient, in amounts for `servings`. Empty when there is nothing to take.
+export const recipeDifferences = (
+  part,
+  partLines,
+  recipe,
+  pricedRecipeLines,
+  servings,
+) => {
+  if (!recipe || recipe.revision === part.recipeRevision) return [];
+  const byIngredient = (lines, baseServings) =>
+    bucketBy(
+      lines.map(line => ({
+        key: line.ingredientId ?? line.id,
+        name: line.ingredientName,
+        value: amountOf(line).mul(servings).div(baseServings),
+        unit: line.unit,
+      })),
+      ({key}) => key,
+    );
+  const then = byIngredient(partLines, part.baseServings);
+  const now = byIngredient(pricedRecipeLines, recipe.baseServings);
+  const amounts = uses =>
+    uses.map(({value, unit}) => [value.toFraction(), unit]);
+  return [...new Set([...then.keys(), ...now.keys()])]
+    .map(key => ({before: then.get(key) ?? [], after: now.get(key) ?? []}))
+    .filter(({before, after}) => !sameData(amounts(before), amounts(after)))
+    .map(change => ({
+      ...change,
+      name: (change.after[0] ?? change.before[0]).name,
+    }));
+};
+
+// A new recipe with a part's lines, and the deleted ingredients that it needs,
+// made again from the prices that the lines remember.
+export const recipeFromPart = (name, part, partLines, ingredientsById) => {
+  const revived = [];
+  const ingredientFor = line => {
+    if (ingredientsById.has(line.ingredientId))
+      return ingredientsById.get(line.ingredientId);
+    if (!line.basis)
+      throw new Problem('lineWithoutPrice', {name: line.ingredientName});
+    const wanted = {
+      id: newId(),
+      name: line.ingredientName,
+      currency: line.costCurrency,
+      ...line.basis,
+    };
+    const twin = [...ingredientsById.values(), ...revived].find(
+      other => other.name === wanted.name && sameCostBasis(other, wanted),
+    );
+    if (!twin) revived.push(wanted);
+    return twin ?? wanted;
+  };
+  return {
+    recipe: {
+      id: newId(),
+      name: [...name].slice(0, MAX_NAME_LENGTH).join(''),
+      baseServings: part.baseServings,
+    },
+    lines: partLines.map(line => ({
+      ...copyOfLine(line),
+      ingredientId: ingredientFor(line).id,
+    })),
+    revived,
+  };
+};
