@@ -17,6 +17,7 @@ export const createStoreBilling = iap => {
   const waitingBuyers = [];
   let purchaseUpdates;
   let purchaseErrors;
+  let latestAttempt = 0;
 
   const accept = async purchase => {
     if (!isPaid(purchase)) {
@@ -64,10 +65,14 @@ export const createStoreBilling = iap => {
     return reconcile();
   };
 
-  const buyFromStore = async () => {
+  const buyFromStore = async attempt => {
     const products = await iap.fetchProducts({skus: [sku], type: 'in-app'});
     if (!products?.length) {
       throw serviceError('sku-not-found');
+    }
+    // A slow call that she gave up on must not open a second payment sheet.
+    if (attempt !== latestAttempt) {
+      return 'cancelled';
     }
     try {
       return await new Promise((resolve, reject) => {
@@ -102,11 +107,18 @@ export const createStoreBilling = iap => {
   return {
     isUnlocked: entitlement.isGranted,
 
-    // iOS sends no second event for a purchase that it has delivered.
-    buy: async () =>
-      (await entitlement.isGranted()) ? 'unlocked' : askStore(buyFromStore),
+    buy: async () => {
+      const attempt = ++latestAttempt;
+      // iOS sends no second event for a purchase that it has delivered.
+      return (await entitlement.isGranted())
+        ? 'unlocked'
+        : askStore(() => buyFromStore(attempt));
+    },
 
-    restore: () => askStore(restoreFromStore),
+    restore: () => {
+      latestAttempt += 1;
+      return askStore(restoreFromStore);
+    },
 
     watch: listener => {
       const unsubscribe = entitlement.subscribe(listener);
