@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CakeOrderCosting</string>
+    <string name="app_name">Cake Costing</string>
 </resources>
