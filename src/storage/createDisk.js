@@ -1,9 +1,10 @@
-import Problem from '../domain/Problem';
+import Problem, {attempt} from '../domain/Problem';
 import {FIRST_SETTINGS} from '../domain/rules/recordRules';
 import {
   emptyManifest,
   encodePages,
   keysOfPage,
+  lengthsOfPage,
   MANIFEST_KEY,
   pagesIn,
   parseManifest,
@@ -37,6 +38,8 @@ export const createDisk = store => {
   // A write that reported failure may still have landed, so the next write
   // stores its pages again.
   let unsure = [];
+  // Whether the manifest on disk is known to be the one above.
+  let isInStep = false;
 
   const storedPieces = async () =>
     (await store.getAllKeys()).map(parsePieceKey).filter(Boolean);
@@ -46,15 +49,21 @@ export const createDisk = store => {
       await store.removeMany(batch);
   };
 
+  const adopt = stored => {
+    manifest = stored;
+    unsure = [];
+    isInStep = true;
+  };
+
   // One transaction holds the pages and the manifest that names them.
   const commit = async (base, pages) => {
     const next = encodePages(base, pages);
+    isInStep = false;
     await store.setMany({
       ...next.entries,
       [MANIFEST_KEY]: JSON.stringify(next.manifest),
     });
-    manifest = next.manifest;
-    unsure = [];
+    adopt(next.manifest);
   };
 
   const read = async places => {
@@ -63,17 +72,13 @@ export const createDisk = store => {
     for (const batch of batchesOf(keys.flat(), KEYS_PER_CALL)) {
       Object.assign(texts, await store.getMany(batch));
     }
-    return places.map(({type, page}, at) => {
-      const pieces = keys[at].map(key => texts[key]);
-      if (
-        pieces.some(
-          (text, piece) => text?.length !== manifest.lengths[type][page][piece],
-        )
-      ) {
-        throw new Problem('damaged');
-      }
-      return {type, page, records: parsePage(pieces)};
-    });
+    return places.map((place, at) => ({
+      ...place,
+      records: parsePage(
+        keys[at].map(key => texts[key]),
+        lengthsOfPage(manifest, place),
+      ),
+    }));
   };
 
   // Removes what the manifest no longer names, and checks that the rest is there.
@@ -86,7 +91,23 @@ export const createDisk = store => {
     if (present.length - spare.length < wanted.size)
       throw new Problem('damaged');
     // Spare pieces only take up room, and the next launch tries again.
-    if (!unsure.length) await remove(spare).catch(() => {});
+    if (isInStep) await remove(spare).catch(() => {});
+  };
+
+  // After a failed restore. Resolves with true if its last write landed all the
+  // same. Otherwise it gives the room back at once, as the disk may be full.
+  const settle = async generation => {
+    const text = await store.getItem(MANIFEST_KEY);
+    const stored = attempt(() => parseManifest(text));
+    if (stored.generation === generation) {
+      adopt(stored);
+      return true;
+    }
+    const staged = (await storedPieces()).filter(
+      piece => piece.generation === generation,
+    );
+    await remove(staged.map(({key}) => key));
+    return false;
   };
 
   return {
@@ -96,9 +117,8 @@ export const createDisk = store => {
     async open() {
       const found = await store.getMany([MANIFEST_KEY, LAST_EXPORT_KEY]);
       const lastExportAt = found[LAST_EXPORT_KEY];
-      unsure = [];
       if (found[MANIFEST_KEY] !== null) {
-        manifest = parseManifest(found[MANIFEST_KEY]);
+        adopt(parseManifest(found[MANIFEST_KEY]));
         const pages = await read(pagesIn(manifest, EAGER_TYPES));
         return {shelves: withPages(NO_SHELVES, pages), lastExportAt};
       }
@@ -129,7 +149,7 @@ export const createDisk = store => {
       const generation =
         (await storedPieces()).reduce(
           (last, piece) => Math.max(last, piece.generation),
-          0,
+          manifest?.generation ?? 0,
         ) + 1;
       // The settings go in last, so they mark a generation as complete.
       const [settings, ...pages] = changedPages(NO_SHELVES, shelves);
@@ -141,20 +161,10 @@ export const createDisk = store => {
           staged = next.manifest;
           await pace(batch.length / pages.length);
         }
+        await commit(staged, [settings]);
       } catch (error) {
-        // The disk may be full, so give the room back at once.
-        await storedPieces()
-          .then(all =>
-            remove(
-              all
-                .filter(one => one.generation === generation)
-                .map(one => one.key),
-            ),
-          )
-          .catch(() => {});
-        throw error;
+        if (!(await settle(generation).catch(() => false))) throw error;
       }
-      await commit(staged, [settings]);
       await tidy().catch(() => {});
       return {
         ...shelves,

@@ -9,7 +9,7 @@ export const MANIFEST_KEY = 'manifest';
 const FORMAT_VERSION = 1;
 const PIECE_LENGTH = 256 * 1024;
 
-export const pieceKey = (generation, type, page, piece) =>
+const pieceKey = (generation, type, page, piece) =>
   `${generation}/${type}/${page}/${piece}`;
 
 export const parsePieceKey = key => {
@@ -43,7 +43,8 @@ export const parseManifest = text => {
   const manifest = parseStored(text);
   if (manifest?.version > FORMAT_VERSION) throw new Problem('newerData');
   const isWhole =
-    Number.isInteger(manifest?.generation) &&
+    manifest?.version === FORMAT_VERSION &&
+    Number.isInteger(manifest.generation) &&
     RECORD_TYPES.every(type => {
       const pages = manifest.lengths?.[type];
       return Array.isArray(pages) && pages.every(Array.isArray);
@@ -53,9 +54,12 @@ export const parseManifest = text => {
   return manifest;
 };
 
-export const keysOfPage = ({generation, lengths}, {type, page}) =>
-  (lengths[type][page] ?? []).map((_, piece) =>
-    pieceKey(generation, type, page, piece),
+export const lengthsOfPage = ({lengths}, {type, page}) =>
+  lengths[type][page] ?? [];
+
+export const keysOfPage = (manifest, place) =>
+  lengthsOfPage(manifest, place).map((_, piece) =>
+    pieceKey(manifest.generation, place.type, place.page, piece),
   );
 
 export const pagesIn = (manifest, types = RECORD_TYPES) =>
@@ -63,7 +67,11 @@ export const pagesIn = (manifest, types = RECORD_TYPES) =>
     manifest.lengths[type].map((_, page) => ({type, page})),
   );
 
-export const parsePage = texts => {
+// `lengths` are what the manifest says of these pieces.
+export const parsePage = (texts, lengths) => {
+  if (texts.some((text, piece) => text?.length !== lengths[piece])) {
+    throw new Problem('damaged');
+  }
   const records = texts.length ? parseStored(texts.join('')) : [];
   if (!Array.isArray(records)) throw new Problem('damaged');
   return records;

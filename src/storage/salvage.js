@@ -1,8 +1,11 @@
-import {ascendingBy, bucketBy, indexById} from '../domain/collections';
+import {bucketBy} from '../domain/collections';
 import {attempt, isProblem} from '../domain/Problem';
+import {decimal} from '../domain/rules/fieldRules';
 import {FIRST_SETTINGS, RECORDS} from '../domain/rules/recordRules';
+import {createChecker} from './backup/createChecker';
 import {
   keysOfPage,
+  lengthsOfPage,
   MANIFEST_KEY,
   pagesIn,
   parseManifest,
@@ -16,6 +19,7 @@ const pagesByManifest = async store => {
   return pagesIn(manifest).map(place => ({
     ...place,
     keys: keysOfPage(manifest, place),
+    lengths: lengthsOfPage(manifest, place),
   }));
 };
 
@@ -39,9 +43,21 @@ const pagesByKeys = async store => {
   }));
 };
 
-const readPage = async (store, keys) => {
-  const texts = await store.getMany(keys);
-  return parsePage(keys.map(key => texts[key]).filter(text => text !== ''));
+const readPage = async (store, {keys, lengths}) => {
+  const found = await store.getMany(keys);
+  const texts = keys.map(key => found[key]);
+  if (lengths) return parsePage(texts, lengths);
+  const inUse = texts.filter(Boolean);
+  return parsePage(
+    inUse,
+    inUse.map(text => text.length),
+  );
+};
+
+// Without its lines an order would look cheaper, so it keeps its last price.
+const holdPrice = (order, stored) => {
+  const price = attempt(() => decimal(stored.remembered?.price));
+  if (!isProblem(price)) order.agreedPrice ??= price;
 };
 
 // Whatever can still be read from a damaged disk, as lists that make a valid
@@ -50,46 +66,42 @@ export const salvageRecords = async (store, unknownCustomerName, pace) => {
   const pages = await pagesByManifest(store).catch(() => pagesByKeys(store));
   const lists = Object.fromEntries(RECORD_TYPES.map(type => [type, []]));
   const lacks = new Set();
-  const pagesWithoutLines = new Set();
+  const ordersByPage = [];
+  const check = createChecker();
 
-  // Lines come before orders, so that each order knows whether it lost its own.
-  for (const {type, page, keys} of pages.sort(
-    ascendingBy(one => one.type === 'orders'),
-  )) {
-    const records = await readPage(store, keys).catch(() => [null]);
-    for (const stored of records) {
-      const record = attempt(() => RECORDS[type](stored));
-      if (isProblem(record)) {
-        lacks.add(type);
-        if (type === 'orderLines') pagesWithoutLines.add(page);
-        continue;
-      }
-      // Without its lines an order would look cheaper, so its price is held.
-      if (type === 'orders' && pagesWithoutLines.has(page)) {
-        record.agreedPrice ??= stored.remembered.price;
-      }
-      lists[type].push(record);
-    }
-    await pace(1 / pages.length);
-  }
-
-  const keepLinked = (type, field, parentType) => {
-    const parents = indexById(lists[parentType]);
-    const kept = lists[type].filter(record => parents.has(record[field]));
-    if (kept.length < lists[type].length) lacks.add(type);
-    lists[type] = kept;
+  const keep = (type, stored) => {
+    const record = attempt(() =>
+      type === 'settings' ? RECORDS.settings(stored) : check(type, stored),
+    );
+    if (isProblem(record)) return null;
+    lists[type].push(record);
+    return record;
   };
-  keepLinked('recipeLines', 'recipeId', 'recipes');
-  keepLinked('recipeLines', 'ingredientId', 'ingredients');
-  keepLinked('orderLines', 'orderId', 'orders');
-  keepLinked('payments', 'orderId', 'orders');
 
-  const customers = indexById(lists.customers);
-  for (const id of new Set(lists.orders.map(order => order.customerId))) {
-    if (customers.has(id)) continue;
-    lists.customers.push({id, name: unknownCustomerName});
-    lacks.add('customers');
+  for (const type of RECORD_TYPES) {
+    for (const place of pages.filter(one => one.type === type)) {
+      // A page that cannot be read counts as one record that is refused.
+      for (const stored of await readPage(store, place).catch(() => [null])) {
+        // The stand-in is refused as a duplicate wherever the customer survives.
+        if (
+          type === 'orders' &&
+          keep('customers', {id: stored?.customerId, name: unknownCustomerName})
+        ) {
+          lacks.add('customers');
+        }
+        const record = keep(type, stored);
+        if (!record) lacks.add(type);
+        if (record && type === 'orders') {
+          (ordersByPage[place.page] ??= []).push([record, stored]);
+        }
+        if (!record && type === 'orderLines') {
+          ordersByPage[place.page]?.forEach(pair => holdPrice(...pair));
+        }
+      }
+      await pace(1 / pages.length);
+    }
   }
+
   if (!lists.settings.length) {
     lists.settings.push(FIRST_SETTINGS);
     lacks.add('settings');

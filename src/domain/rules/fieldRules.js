@@ -1,5 +1,3 @@
-import {isExists} from 'date-fns/isExists';
-import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {CURRENCY_CODES} from '../../constants/currencies';
 import {
@@ -13,7 +11,12 @@ import {
   STORED_PLACES,
 } from '../../constants/limits';
 import {wallClockOf} from '../dates';
-import {exact, exactText, STORED_ZERO} from '../numbers/exact';
+import {
+  decimalAndFraction,
+  exact,
+  exactText,
+  STORED_ZERO,
+} from '../numbers/exact';
 import Problem from '../Problem';
 import {UNIT_CODES} from '../units/convert';
 
@@ -78,10 +81,14 @@ export const decimal = value => {
   return `${Number(whole)}.${decimals.slice(0, STORED_PLACES).padEnd(STORED_PLACES, '0')}`;
 };
 
+// Longer than typing and scaling can make it, yet short enough that a sum of
+// such fractions stays quick.
+const FRACTION = /^\d{1,48}\/[1-9]\d{0,47}$/;
+
 // A decimal, or a fraction such as "1/3" where 4 decimals cannot hold it.
 export const exactNumber = value => {
   if (typeof value !== 'string' || !value.includes('/')) return decimal(value);
-  if (!/^\d{1,200}\/[1-9]\d{0,200}$/.test(value)) refuse(value, 'notANumber');
+  if (!FRACTION.test(value)) refuse(value, 'notANumber');
   const fraction = exact(value);
   decimal(fraction.floor().toFraction());
   return exactText(fraction);
@@ -118,16 +125,21 @@ export const servings = value => {
     : refuse(value, 'servings', {max: MAX_SERVINGS});
 };
 
+// In UTC, because some time zones have skipped a day.
 const isDay = text => {
-  const match = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text);
-  return match !== null && isExists(+match[1], match[2] - 1, +match[3]);
+  const match = /^([1-9]\d{3})-(0[1-9]|1[0-2])-(\d\d)$/.exec(text);
+  if (!match) return false;
+  const date = +match[3];
+  return (
+    new Date(Date.UTC(+match[1], match[2] - 1, date)).getUTCDate() === date
+  );
 };
 
 export const day = value =>
   typeof value === 'string' && isDay(value) ? value : refuse(value, 'notADate');
 
 const DATE_TIME =
-  /^(.{10})[T ]((?:[01]\d|2[0-3]):[0-5]\d)(:[0-5]\d)?(?:\.\d{1,9})?(Z|[+-]\d\d(?::?\d\d)?)?$/;
+  /^(.{10})[T ]((?:[01]\d|2[0-3]):[0-5]\d)(:[0-5]\d)?(?:\.\d{1,9})?(Z|[+-](?:[01]\d|2[0-3])(?::?[0-5]\d)?)?$/;
 
 const dateTimeParts = value => {
   const match = typeof value === 'string' && DATE_TIME.exec(value);
@@ -139,11 +151,17 @@ export const instant = value => dateTimeParts(value)[0];
 // A time with an offset becomes the phone's wall clock.
 export const wallClock = value => {
   const [, date, minutes, seconds = ':00', offset] = dateTimeParts(value);
-  if (!offset) return `${date}T${minutes}${seconds}`;
-  const moment = parseISO(value);
-  return isValid(moment)
-    ? wallClock(wallClockOf(moment))
-    : refuse(value, 'notADate');
+  return offset
+    ? wallClock(wallClockOf(parseISO(value)))
+    : `${date}T${minutes}${seconds}`;
+};
+
+// A field that has an exact twin must be that fraction's rounded form.
+export const agreeing = (field, exactField) => record => {
+  const fraction = record[exactField];
+  if (fraction && decimalAndFraction(exact(fraction))[0] !== record[field]) {
+    throw new Problem('disagrees', {field});
+  }
 };
 
 export const listOf = rule => value => {
@@ -154,8 +172,8 @@ export const listOf = rule => value => {
 };
 
 // A rule for a whole record. It drops unknown keys, and adds the name of the
-// failing field to the Problem.
-export const recordOf = rules => {
+// failing field to the Problem. `checkTogether` sees the finished record.
+export const recordOf = (rules, checkTogether) => {
   const fields = Object.keys(rules);
   const read = value => {
     if (typeof value !== 'object' || !value || Array.isArray(value)) {
@@ -169,6 +187,7 @@ export const recordOf = rules => {
       if (error instanceof Problem) error.params.field ??= field;
       throw error;
     }
+    checkTogether?.(record);
     return record;
   };
   return Object.assign(read, {rules});

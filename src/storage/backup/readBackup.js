@@ -1,22 +1,16 @@
-import {ascendingBy, bucketBy} from '../../domain/collections';
-import {checkLineCount} from '../../domain/orders/orderRecord';
+import {ascendingBy, bucketBy, indexById} from '../../domain/collections';
 import Problem, {attempt, isProblem} from '../../domain/Problem';
 import {wallClock, wholeNumber} from '../../domain/rules/fieldRules';
 import {RECORDS, SCHEMA_VERSION} from '../../domain/rules/recordRules';
 import {FAMILIES, RECORD_TYPES, shelvesWith} from '../shelves';
-import {checkExactAmount, restoredOrder} from './restoredOrder';
-import {BACKUP_MARKER, LIST_TYPES} from './writeBackup';
-
-// In LIST_TYPES, whatever is referred to comes first.
-const REFERENCES = {
-  recipeLines: [
-    ['recipeId', 'recipes'],
-    ['ingredientId', 'ingredients'],
-  ],
-  orders: [['customerId', 'customers']],
-  orderLines: [['orderId', 'orders']],
-  payments: [['orderId', 'orders']],
-};
+import {
+  BACKUP_MARKER,
+  checkFileSize,
+  LIST_TYPES,
+  utf8Length,
+} from './backupFormat';
+import {createChecker} from './createChecker';
+import {restoredOrder} from './restoredOrder';
 
 const RECORDS_PER_STEP = 200;
 const CHECKING_SHARE = 0.4;
@@ -30,6 +24,7 @@ const at = (type, index, read) => {
 };
 
 const parseFile = text => {
+  checkFileSize(utf8Length(text));
   let file;
   try {
     file = JSON.parse(text.replace(/^\ufeff/, ''));
@@ -51,39 +46,26 @@ const checkLists = async (file, pace) => {
     (count, type) => count + file[type].length,
     0,
   );
-  const byId = {};
+  const check = createChecker();
   for (const type of LIST_TYPES) {
     const list = file[type];
-    const seen = (byId[type] = new Map());
-    const check = stored => {
-      const record = RECORDS[type](stored);
-      if (seen.has(record.id)) throw new Problem('duplicateId', {field: 'id'});
-      seen.set(record.id, record);
-      for (const [field, target] of REFERENCES[type] ?? []) {
-        if (!byId[target].has(record[field]))
-          throw new Problem('danglingId', {field});
-      }
-      checkExactAmount(record);
-      return record;
-    };
     for (let index = 0; index < list.length; index++) {
-      list[index] = at(type, index, () => check(list[index]));
-      if (index % RECORDS_PER_STEP === 0)
+      list[index] = at(type, index, () => check(type, list[index]));
+      if ((index + 1) % RECORDS_PER_STEP === 0)
         await pace((CHECKING_SHARE * RECORDS_PER_STEP) / total);
     }
   }
-  return byId.ingredients;
 };
 
 const inOrder = lines => {
-  checkLineCount(lines);
   lines.forEach((line, index) => {
     line.position ??= index;
   });
   return lines.sort(ascendingBy(line => line.position));
 };
 
-const shelve = async (file, settings, ingredientsById, pace) => {
+const shelve = async (file, settings, pace) => {
+  const ingredientsById = indexById(file.ingredients);
   const shelves = shelvesWith(settings);
   const completers = {
     recipes: ({recipes, recipeLines}) => ({
@@ -103,11 +85,7 @@ const shelve = async (file, settings, ingredientsById, pace) => {
       children.forEach((child, n) => {
         family[child] = buckets[n].get(record.id) ?? [];
       });
-      const complete = at(
-        type,
-        index,
-        () => completers[type]?.(family) ?? family,
-      );
+      const complete = completers[type]?.(family) ?? family;
       for (const name of [type, ...children]) {
         const page = (shelves[name][Math.floor(index / pageSize)] ??= []);
         for (const each of complete[name]) page.push(each);
@@ -124,10 +102,10 @@ const shelve = async (file, settings, ingredientsById, pace) => {
 export const readBackup = async (text, pace) => {
   const file = parseFile(text);
   const settings = at('settings', 0, () => RECORDS.settings(file.settings));
-  const ingredientsById = await checkLists(file, pace);
+  await checkLists(file, pace);
   const madeAt = attempt(() => wallClock(file.exportedAt));
   return {
-    shelves: await shelve(file, settings, ingredientsById, pace),
+    shelves: await shelve(file, settings, pace),
     madeAt: isProblem(madeAt) ? null : madeAt,
     lacks: Array.isArray(file.lacks)
       ? RECORD_TYPES.filter(type => file.lacks.includes(type))

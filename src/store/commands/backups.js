@@ -1,5 +1,6 @@
 import {mapValues} from '../../domain/collections';
 import {timestamp} from '../../domain/dates';
+import Problem from '../../domain/Problem';
 import {translate} from '../../locales/i18n';
 import {writeBackup} from '../../storage/backup/writeBackup';
 import {createPacer} from '../../storage/createPacer';
@@ -8,12 +9,15 @@ import {LAZY_TYPES} from '../../storage/shelves';
 import {selectSettings} from '../selectors';
 import {exportNoted} from '../sessionSlice';
 import {shelvesOpened} from '../shelvesSlice';
-import {queued} from './queued';
+import {queued, storageFailure} from './queued';
 
 // Streams every record to `append`. No write can come between two pages.
 export const streamBackup = (append, onProgress) =>
   queued(({getState, disk}) => {
-    const {shelves} = getState();
+    const {shelves, session} = getState();
+    // Memory holds no records then, and an empty backup would pass for a good one.
+    if (session.status !== 'ready')
+      throw new Problem(session.blockedBy ?? 'unreadable');
     const readerOf = (type, page) => async () =>
       shelves[type][page] ?? (await disk.read([{type, page}]))[0].records;
     const pages = mapValues(shelves, (own, type) =>
@@ -32,7 +36,8 @@ export const streamBackup = (append, onProgress) =>
 // backup lacks some of.
 export const streamSalvage = (append, onProgress) =>
   queued(async ({keyValueStore}) => {
-    const pace = createPacer(onProgress);
+    const paceWhole = createPacer(onProgress);
+    const pace = share => paceWhole(share / 2);
     const {lists, lacks} = await salvageRecords(
       keyValueStore,
       translate('recovery.unknownCustomer'),
@@ -60,7 +65,9 @@ export const replaceRecords = (shelves, onProgress) =>
   queued(async ({dispatch, disk}) => {
     dispatch(
       shelvesOpened({
-        shelves: await disk.replace(shelves, createPacer(onProgress)),
+        shelves: await disk
+          .replace(shelves, createPacer(onProgress))
+          .catch(storageFailure),
       }),
     );
   });

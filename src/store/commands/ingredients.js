@@ -39,20 +39,23 @@ const ordersReached = (state, ingredient) => {
     .filter(({saved, lines}) => lines !== saved.lines);
 };
 
-export const withIngredient = (shelves, ingredient) => {
+const checked = ingredient => {
   const now = timestamp();
-  const record = RECORDS.ingredients({
-    createdAt: now,
-    ...ingredient,
-    updatedAt: now,
-  });
-  return withRecord(shelves, 'ingredients', record);
+  return RECORDS.ingredients({createdAt: now, ...ingredient, updatedAt: now});
 };
+
+// The record as saving these fields would leave it.
+const editedForm = (state, fields) =>
+  checked({...savedForm(state, fields), ...fields});
+
+export const withIngredient = (shelves, ingredient) =>
+  withRecord(shelves, 'ingredients', checked(ingredient));
 
 // What saving would do: the recipes that would lose a line, and each open order
 // whose cost would change, before and after.
-export const previewIngredient = ingredient =>
+export const previewIngredient = fields =>
   queued(async ({getState, loadOrders}) => {
+    const ingredient = editedForm(getState(), fields);
     const before = savedForm(getState(), ingredient);
     if (!before || sameCostBasis(before, ingredient))
       return {recipes: [], orders: []};
@@ -84,17 +87,16 @@ export const previewIngredient = ingredient =>
   });
 
 // Open orders take the new price in the same write.
-export const putIngredient = ingredient =>
+export const putIngredient = fields =>
   write({
-    orders: state => ordersAtStake(state, ingredient),
-    change: state =>
-      ordersReached(state, ingredient).reduce(
+    orders: state => ordersAtStake(state, fields),
+    change: state => {
+      const ingredient = editedForm(state, fields);
+      return ordersReached(state, ingredient).reduce(
         (shelves, {saved, lines}) => withOrder(shelves, saved, {lines}),
-        withIngredient(state.shelves, {
-          ...savedForm(state, ingredient),
-          ...ingredient,
-        }),
-      ),
+        withRecord(state.shelves, 'ingredients', ingredient),
+      );
+    },
   });
 
 export const rememberUnit = (id, lastUnit) =>

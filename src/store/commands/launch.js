@@ -24,6 +24,7 @@ export const openRecords = () =>
 // that are likeliest to be opened.
 export const finishOpening = () =>
   blockingOnFailure(async ({getState, disk, loadOrders}) => {
+    if (getState().session.status !== 'ready') return;
     await disk.tidy();
     const recent = getState().shelves.orders.slice(-RECENT_PAGES).flat();
     await loadOrders(recent.map(({id}) => id));

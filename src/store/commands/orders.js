@@ -1,3 +1,4 @@
+import {ascendingBy} from '../../domain/collections';
 import {priceOrder} from '../../domain/costing/orderPrice';
 import {atTodaysPrices} from '../../domain/costing/priceChanges';
 import {timestamp} from '../../domain/dates';
@@ -9,7 +10,6 @@ import {
   withSummaries,
 } from '../../domain/orders/orderRecord';
 import {withOldPrices, withTodaysPrices} from '../../domain/orders/reuse';
-import {linesOfPart} from '../../domain/orders/snapshots';
 import {hasLivePrices, movesFrom} from '../../domain/orders/stages';
 import Problem from '../../domain/Problem';
 import {RECORDS} from '../../domain/rules/recordRules';
@@ -29,16 +29,16 @@ const stamped = order => {
 
 const checkedLines = (order, lines) => {
   checkLineCount(lines);
-  return order.parts
-    .flatMap((_, at) => linesOfPart(lines, at))
-    .map((line, position) =>
-      RECORDS.orderLines({
-        ...line,
-        orderId: order.id,
-        position,
-        unitCostAtSave: unitCostOf(line),
-      }),
-    );
+  return lines
+    .map(line =>
+      RECORDS.orderLines({...line, orderId: order.id, unitCostAtSave: null}),
+    )
+    .sort(ascendingBy(line => line.part))
+    .map((line, position) => ({
+      ...line,
+      position,
+      unitCostAtSave: unitCostOf(line),
+    }));
 };
 
 // The one way an order reaches the shelves: checked, and with the figures that
@@ -48,11 +48,15 @@ export const withOrder = (shelves, saved, changes) => {
   const record = RECORDS.orders(stamped(withSummaries(order)));
   const children = {};
   if (lines !== saved?.lines) children.orderLines = checkedLines(record, lines);
+  const keptLines = children.orderLines ?? lines;
+  if (keptLines.some(line => line.part >= record.parts.length)) {
+    throw new Problem('danglingId', {field: 'part'});
+  }
   if (payments !== saved?.payments) children.payments = payments;
   return withRecord(
     shelves,
     'orders',
-    withRememberedFigures(record, lines, payments),
+    withRememberedFigures(record, keptLines, payments),
     children,
   );
 };

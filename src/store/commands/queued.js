@@ -27,7 +27,7 @@ export const queued =
       }
     });
 
-const storageFailure = error => {
+export const storageFailure = error => {
   throw isProblem(error) ? error : new Problem('storage');
 };
 
