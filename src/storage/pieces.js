@@ -73,7 +73,8 @@ export const parsePage = (texts, lengths) => {
     throw new Problem('damaged');
   }
   const records = texts.length ? parseStored(texts.join('')) : [];
-  if (!Array.isArray(records)) throw new Problem('damaged');
+  if (!Array.isArray(records) || records.includes(null))
+    throw new Problem('damaged');
   return records;
 };
 
