@@ -13,6 +13,9 @@ const FRACTION_SIGNS = {
   '7/8': '⅞',
 };
 
+// These group digits as 1,25,000.
+export const LAKH_COUNTRIES = ['IN', 'BD', 'BT', 'NP'];
+
 const trimZeros = (text, keepPlaces) => {
   const [whole, decimals = ''] = text.split('.');
   const kept = decimals.replace(/0+$/, '').padEnd(keepPlaces, '0');
@@ -34,7 +37,10 @@ export const displayText = (value, locale, places, keepPlaces = 0) => {
     fixedText(value, places),
     keepPlaces,
   ).split('.');
-  const grouped = whole.replace(/(\d)(?=(\d{3})+$)/g, `$1${locale.group}`);
+  const groupEnds = LAKH_COUNTRIES.includes(locale.country)
+    ? /(\d)(?=(\d\d)*\d{3}$)/g
+    : /(\d)(?=(\d{3})+$)/g;
+  const grouped = whole.replace(groupEnds, `$1${locale.group}`);
   return decimals ? grouped + locale.decimal + decimals : grouped;
 };
 

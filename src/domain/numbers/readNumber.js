@@ -2,8 +2,10 @@ import {CURRENCY_SIGNS} from '../../constants/currencies';
 import {MAX_WHOLE_DIGITS, STORED_PLACES} from '../../constants/limits';
 import Problem from '../Problem';
 import {exact, fitsPlaces} from './exact';
+import {LAKH_COUNTRIES} from './numberText';
 
 const LONGEST_TEXT = 120;
+const SYMBOL = /[$£¥\u20a0-\u20c0]/;
 const CEILING = exact(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
 
 // The code point of zero in each script whose digits a phone keypad can offer.
@@ -11,7 +13,8 @@ const DIGIT_ZEROS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66,
   0xe50, 0xed0, 0xf20, 0x1040, 0x17e0,
 ];
-const LAKH_COUNTRIES = ['IN', 'BD', 'BT', 'LK', 'NP', 'PK'];
+// Sri Lanka and Pakistan print groups of three, but people write lakhs too.
+const LAKH_WRITERS = [...LAKH_COUNTRIES, 'LK', 'PK'];
 
 const plainDigit = character => {
   const code = character.charCodeAt(0);
@@ -31,22 +34,35 @@ const tidy = typed =>
     .replace(/[‐‒–—−]/g, '-')
     .replace(/[’‘ʼ]/g, "'")
     .replace(/،/g, ',')
+    .replace(/。/g, '.')
     .replace(/\s+/g, ' ')
     .trim();
 
-const withoutSign = (text, signs) => {
+// A dot after an abbreviation belongs to it: "Rs.500" is 500, but "$.50" is 0.5.
+const signsOf = currency => [
+  currency,
+  ...CURRENCY_SIGNS[currency].flatMap(sign => {
+    const bare = tidy(sign).replace(/\.$/, '');
+    return SYMBOL.test(bare.slice(-1)) ? [bare] : [bare, `${bare}.`];
+  }),
+];
+
+// A sign may stand on either side, or on both, as in "$5 USD".
+const withoutSigns = (text, signs) => {
+  const longestFirst = signs
+    .map(sign => sign.toLowerCase())
+    .sort((a, b) => b.length - a.length);
   const lower = text.toLowerCase();
-  const sign = signs
-    .map(each => each.toLowerCase())
-    .sort((a, b) => b.length - a.length)
-    .find(each => lower.startsWith(each) || lower.endsWith(each));
-  if (!sign) return text;
-  return (
-    lower.startsWith(sign)
-      ? text.slice(sign.length)
-      : text.slice(0, -sign.length)
-  ).trim();
+  const before = longestFirst.find(sign => lower.startsWith(sign)) ?? '';
+  const after = longestFirst.find(sign => lower.endsWith(sign)) ?? '';
+  return lower.slice(before.length, lower.length - after.length).trim();
 };
+
+// Only beside a price is "CUP" a currency.
+const hasCurrencySign = (text, isPrice) =>
+  [/^\D*/, /\D*$/]
+    .map(edge => edge.exec(text)[0].trim().toUpperCase())
+    .some(side => SYMBOL.test(side) || (isPrice && side in CURRENCY_SIGNS));
 
 const isGrouped = (whole, locale) => {
   const signs = whole.match(/\D/g);
@@ -54,7 +70,7 @@ const isGrouped = (whole, locale) => {
   return (
     signs.every(sign => sign === signs[0]) &&
     (/^[1-9]\d{0,2}(,\d{3})+$/.test(shape) ||
-      (LAKH_COUNTRIES.includes(locale.country) &&
+      (LAKH_WRITERS.includes(locale.country) &&
         /^[1-9]\d?(,\d\d)+,\d{3}$/.test(shape)))
   );
 };
@@ -69,7 +85,7 @@ const joinDigits = (whole, decimals, locale) => {
   return exact(`0${whole.replace(/\D/g, '')}.${decimals}0`);
 };
 
-const readDecimal = (text, locale) => {
+const readDecimal = (text, locale, places) => {
   if (!/^[\d.,٫٬' ]+$/.test(text) || !/\d/.test(text)) {
     throw new Problem('notANumber');
   }
@@ -87,9 +103,10 @@ const readDecimal = (text, locale) => {
   const [whole, decimals] = text.split(last);
   const asDecimal = joinDigits(whole, decimals, locale);
   if (!isGrouped(text, locale)) return asDecimal;
-  throw new Problem('ambiguous', {
-    readings: [joinDigits(text, '', locale), asDecimal],
-  });
+  const asGrouped = joinDigits(text, '', locale);
+  // In a field that takes no such decimals, "1,429" has only one reading.
+  if (!fitsPlaces(asDecimal, places)) return asGrouped;
+  throw new Problem('ambiguous', {readings: [asGrouped, asDecimal]});
 };
 
 const readFraction = text => {
@@ -109,13 +126,15 @@ const readClock = text => {
   return exact(`${match[2]}/60`).add(exact(`0${match[1]}`));
 };
 
-const readDigits = (text, locale, {fractions, places = STORED_PLACES}) => {
+const readDigits = (text, locale, options) => {
+  const {currency, fractions, places = STORED_PLACES} = options;
   if (/^-\D{0,4}\d/.test(text)) throw new Problem('negative');
   if (/^[\d.,/ ]+-[\d.,/ ]+$/.test(text)) throw new Problem('range');
   if (!fractions && /^[\d ]+\/\d+$/.test(text))
     throw new Problem('noFractions');
-  if (/[$£¥€\u20a0-\u20c0]/.test(text)) throw new Problem('foreignSign');
-  const value = readDecimal(text, locale);
+  if (hasCurrencySign(text, Boolean(currency)))
+    throw new Problem('foreignSign');
+  const value = readDecimal(text, locale, places);
   if (!fitsPlaces(value, places)) {
     throw new Problem(places ? 'places' : 'whole', {places});
   }
@@ -130,8 +149,8 @@ export const readNumber = (typed, locale, options = {}) => {
   const tidied = tidy(typed);
   if (!tidied) return null;
   const {currency, percent, fractions, clock} = options;
-  const text = withoutSign(tidied, [
-    ...(currency ? [currency, ...CURRENCY_SIGNS[currency]] : []),
+  const text = withoutSigns(tidied, [
+    ...(currency ? signsOf(currency) : []),
     ...(percent ? ['%', '٪'] : []),
   ]);
   const value =
