@@ -21,7 +21,7 @@ export const createFormat = (locale, t) => {
     displayText(asExact(value), locale, places);
 
   const significant = (value, digits) =>
-    number(value, placesFor(value, digits));
+    number(value, placesFor(asExact(value), digits));
 
   const money = (value, currency) => {
     const places = shownPlaces(currency);
@@ -31,10 +31,15 @@ export const createFormat = (locale, t) => {
   };
 
   const unitName = (unit, value) =>
-    t(`unit.${unit}`, {count: value?.gt(1) ? 2 : 1});
+    t(`unit.${unit}`, {count: value && asExact(value).gt(1) ? 2 : 1});
 
-  const termText = ({value, unit, asFraction}) =>
-    `${asFraction ? fractionText(value) : number(value, Math.max(STORED_PLACES, placesFor(value, 3)))} ${unitName(unit, value)}`;
+  const termText = ({value, unit, asFraction}) => {
+    const figure =
+      asFraction && value.d > 1n
+        ? fractionText(value)
+        : number(value, Math.max(STORED_PLACES, placesFor(value, 3)));
+    return `${figure} ${unitName(unit, value)}`;
+  };
 
   const betterText = ({use, terms, isAbout}) => {
     if (use) return t('measure.use', {pieces: number(use)});
@@ -55,21 +60,22 @@ export const createFormat = (locale, t) => {
     percent: value => `${number(value, 1)}%`,
 
     balance: (value, currency) =>
-      isNegative(value)
-        ? t('measure.overpaid', {amount: money(value.neg(), currency)})
+      isNegative(asExact(value))
+        ? t('measure.overpaid', {amount: money(asExact(value).neg(), currency)})
         : money(value, currency),
 
     // At least two significant digits, so that it never reads as zero.
-    unitCost: (value, currency, unit) => {
+    unitCost: (cost, currency, unit) => {
+      const value = asExact(cost);
       const least = Math.max(payablePlaces(currency), placesFor(value, 2));
       const most = value.lt(1) ? STORED_PLACES : shownPlaces(currency);
       return `${displayText(value, locale, Math.max(least, most), least)} ${currency}/${unitName(unit)}`;
     },
 
-    amount: (value, unit) => termText(termOf(value, unit)),
+    amount: (value, unit) => termText(termOf(asExact(value), unit)),
 
     measure: (value, unit) => {
-      const {term, better} = measureOf(value, unit);
+      const {term, better} = measureOf(asExact(value), unit);
       return better
         ? `${termText(term)} (${betterText(better)})`
         : termText(term);
