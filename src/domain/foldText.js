@@ -5,17 +5,22 @@ const SPELLED_OUT = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ð: 'd',
   ı: 'i',
   ς: 'σ',
-  '’': "'",
 };
 
-// Text as it is compared: without case, accents or extra spaces.
+// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks.
+const MARKS = /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
+
+// Text as it is compared: without case, accents, curly quotes or extra spaces.
 export const foldText = text =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđıς’]/g, letter => SPELLED_OUT[letter])
+    .replace(MARKS, '')
+    .replace(/[ßæœøłđðıς]/g, letter => SPELLED_OUT[letter])
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”„]/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
