@@ -30,7 +30,7 @@ export const selectRecipeSearch = searcher(selectRecipes, nameKey);
 export const selectCustomerSearch = searcher(selectCustomers, customerKey);
 export const selectPastOrderSearch = orderSearcher(pastOrderKey);
 
-export const selectSearchOfEverything = createSelector(
+const selectBuiltSearch = createSelector(
   [
     selectCustomerSearch,
     orderSearcher(orderKey),
@@ -43,4 +43,10 @@ export const selectSearchOfEverything = createSelector(
     recipes: recipes(query),
     ingredients: ingredients(query),
   }),
+);
+
+// Home holds this from launch on, so nothing is sorted until the first query.
+export const selectSearchOfEverything = createSelector(
+  state => state.shelves,
+  shelves => query => selectBuiltSearch({shelves})(query),
 );

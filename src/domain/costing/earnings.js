@@ -41,10 +41,11 @@ export const earningsOf = (order, {price, subtotal, labour, profit}) => {
 export const sharesOf = figures => {
   const whole = isNegative(figures.profit) ? figures.subtotal : figures.price;
   if (isZero(whole)) return [];
+  const onePercent = whole.div(HUNDRED);
   return ['ingredients', 'labour', 'decoration', 'overhead', 'profit']
     .map(name => ({
       name,
-      percent: roundedRatio(figures[name], whole, 3).mul(100),
+      percent: roundedRatio(figures[name], onePercent, 1),
     }))
-    .filter(({percent}) => percent.gt(0));
+    .filter(({percent}) => !isZero(percent) && !isNegative(percent));
 };

@@ -20,17 +20,25 @@ export const tallyPayments = payments => {
   return {received, refunded, paid: received.sub(refunded)};
 };
 
+// Each pack size lengthens the sum's denominator, and every addition reduces the
+// result. Adding in halves keeps all but the last few additions short.
+const sumInHalves = costs => {
+  if (costs.length < 4) return sum(costs);
+  const half = Math.floor(costs.length / 2);
+  return sumInHalves(costs.slice(0, half)).add(sumInHalves(costs.slice(half)));
+};
+
 // The slow half of pricing, which only the lines and the currency can change:
 // each part's cost at its base servings.
 export const costLines = (lines, currency) => {
-  const partSums = [];
+  const costsByPart = [];
   const excluded = [];
   for (const line of lines) {
     const cost = baseCostOf(line, currency);
-    if (cost) partSums[line.part] = partSums[line.part]?.add(cost) ?? cost;
+    if (cost) (costsByPart[line.part] ??= []).push(cost);
     else excluded.push(line);
   }
-  return {partSums, excluded};
+  return {partSums: costsByPart.map(sumInHalves), excluded};
 };
 
 // The quick half, which can follow every keystroke. All figures are exact but
@@ -39,7 +47,7 @@ export const priceCostedOrder = (order, {partSums, excluded}, paid = ZERO) => {
   const partCosts = order.parts.map((part, at) =>
     (partSums[at] ?? ZERO).mul(scaleOf(part, order.servings)),
   );
-  const ingredients = sum(partCosts);
+  const ingredients = sumInHalves(partCosts);
   const labour = hoursOf(order).mul(exact(order.hourlyRate));
   const decoration = exact(order.decorationCost);
   const overhead = exact(order.overheadCost);

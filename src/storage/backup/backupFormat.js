@@ -8,10 +8,11 @@ export const BACKUP_MARKER = 'cake-orders-backup';
 export const LIST_TYPES = RECORD_TYPES.filter(type => type !== 'settings');
 
 // Each half of a surrogate pair counts 2, as the pair takes 4 bytes.
-export const utf8Length = text =>
-  text.length +
-  text.replace(/[^\u0080-\uffff]+/g, '').length +
-  text.replace(/[^\u0800-\ud7ff\ue000-\uffff]+/g, '').length;
+export const utf8Length = text => {
+  const wide = text.replace(/[^\u0080-\uffff]+/g, '');
+  const widest = wide.replace(/[\u0080-\u07ff\ud800-\udfff]+/g, '');
+  return text.length + wide.length + widest.length;
+};
 
 export const checkFileSize = bytes => {
   if (bytes <= MAX_BACKUP_BYTES) return;
