@@ -11,4 +11,5 @@ export const saveBackupFile = (fileName, produce) =>
     produce,
   });
 
-export const pickBackupFile = () => pickTextFile(MAX_BACKUP_BYTES);
+export const pickBackupFile = (onProgress = () => {}) =>
+  pickTextFile(MAX_BACKUP_BYTES, onProgress);

@@ -59,7 +59,7 @@ export const saveTextFile = async ({fileName, mimeType, maxBytes, produce}) => {
   }
 };
 
-export const pickTextFile = async maxBytes => {
+export const pickTextFile = async (maxBytes, onProgress) => {
   // Some providers type JSON as octet-stream, so every type is offered. In any
   // mode but import, keepLocalCopy on iOS would move the user's own file.
   const picked = await firstUnlessDismissed(
@@ -86,8 +86,9 @@ export const pickTextFile = async maxBytes => {
   const path = pathOfUri(copy.localUri);
   try {
     // A provider need not know a file's size, so the copy is measured too.
-    refuseAbove(maxBytes, await sizeInBytes(path));
-    return await readText(path);
+    const size = await sizeInBytes(path);
+    refuseAbove(maxBytes, size);
+    return await readText(path, size, onProgress);
   } finally {
     await discardWithFolder(path);
   }

@@ -3,14 +3,18 @@ import {
   CachesDirectoryPath,
   mkdir,
   moveFile,
-  readFile,
+  read,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {Buffer} from 'buffer';
+import {StringDecoder} from 'string_decoder';
 import {failAs} from './serviceError';
 
 // Android's share sheet can serve files from the cache folder only.
 const SCRATCH_ROOT = `${CachesDirectoryPath}/outgoing`;
+
+const READ_BYTES = 96 * 1024;
 
 let leftoversRemoved;
 let folderCount = 0;
@@ -38,8 +42,20 @@ export const appendText = (path, text) =>
 export const moveTo = (source, path) =>
   moveFile(source, path).catch(failAs('writeFailed'));
 
-export const readText = path =>
-  readFile(path, 'utf8').catch(failAs('readFailed'));
+// The library decodes in JavaScript, so a whole file at once would freeze the
+// screen for seconds and take many times its size in memory.
+export const readText = async (path, size, onProgress) => {
+  const decoder = new StringDecoder('utf8');
+  const pieces = [];
+  for (let at = 0; at < size; at += READ_BYTES) {
+    const bytes = await read(path, READ_BYTES, at, 'base64').catch(
+      failAs('readFailed'),
+    );
+    pieces.push(decoder.write(Buffer.from(bytes, 'base64')));
+    onProgress(at / size);
+  }
+  return pieces.join('') + decoder.end();
+};
 
 export const sizeInBytes = path =>
   stat(path).then(({size}) => size, failAs('readFailed'));

@@ -36,9 +36,10 @@ export const moveFile = async (source, path) => {
   device.files.delete(source);
 };
 
-// A BOM is kept, and bytes that are not UTF-8 become U+FFFD.
-export const readFile = async (path, encoding) =>
-  fileAt(path).toString(encoding);
+export const read = async (path, length, position, encoding) =>
+  fileAt(path)
+    .subarray(position, position + length)
+    .toString(encoding);
 
 export const stat = async path => ({size: fileAt(path).length});
 
