@@ -22,11 +22,10 @@ export const upsert = (items, item) =>
     ? items.map(other => (other.id === item.id ? item : other))
     : [...items, item];
 
-// Swaps an item with its neighbour among those that `among` accepts.
-export const nudge = (items, id, step, among = () => true) => {
-  const peers = items.filter(among);
-  const at = peers.findIndex(item => item.id === id);
-  const [one, other] = [peers[at], peers[at + step]];
+// Swaps an item with the one `step` places on, if there is one.
+export const nudge = (items, id, step) => {
+  const at = items.findIndex(item => item.id === id);
+  const [one, other] = [items[at], items[at + step]];
   if (!other) return items;
   return items.map(item =>
     item === one ? other : item === other ? one : item,

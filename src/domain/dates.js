@@ -5,6 +5,8 @@ import {lightFormat} from 'date-fns/lightFormat';
 // read the same in every time zone.
 export const wallClockOf = date => lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss");
 
+export const minuteOf = date => lightFormat(date, "yyyy-MM-dd'T'HH:mm:00");
+
 export const dayOf = date => lightFormat(date, 'yyyy-MM-dd');
 
 export const timestamp = () => new Date().toISOString();

@@ -2,6 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import {ascendingBy, bucketBy, indexById} from '../domain/collections';
 import {pricedFrom} from '../domain/costing/lineCost';
 import {createFormat} from '../domain/createFormat';
+import {thenAndNow} from '../domain/orders/reuse';
+import {hasLivePrices} from '../domain/orders/stages';
 import {isCurrent} from '../domain/orders/standing';
 import {nameKey} from '../domain/search';
 import {translate} from '../locales/i18n';
@@ -120,3 +122,17 @@ export const selectWholeOrder = ({shelves}, id) => {
     payments: paymentsOn(payments, id),
   };
 };
+
+// Then and now for a reused order whose prices she has yet to choose, or null.
+export const selectOpenPriceChoice = createSelector(
+  [
+    (_, order) => order,
+    (_, order, lines) => lines,
+    selectIngredientsById,
+    selectSettings,
+  ],
+  (order, lines, ingredients, settings) =>
+    order.awaitsPriceChoice && hasLivePrices(order.stage)
+      ? thenAndNow({order, lines}, ingredients, settings)
+      : null,
+);

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {TAP_SIZE} from '../../constants/theme';
+import AppText from '../common/AppText';
+import Glyph from '../common/Glyph';
+
+const LinkButton = ({label, icon, tone = 'link', onPress, ...props}) => (
+  <TouchableRipple
+    role="button"
+    onPress={() => onPress()}
+    style={styles.button}
+    {...props}>
+    <View style={styles.content}>
+      {icon ? <Glyph name={icon} size={20} tone={tone} /> : null}
+      <AppText kind="strong" tone={tone} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  </TouchableRipple>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: TAP_SIZE,
+    minWidth: TAP_SIZE,
+    justifyContent: 'center',
+    paddingRight: 12,
+  },
+  content: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  label: {flexShrink: 1},
+});
+
+export default LinkButton;

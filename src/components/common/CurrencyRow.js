@@ -1,0 +1,12 @@
+import ListRow from './ListRow';
+
+const CurrencyRow = ({record, onPress}) => (
+  <ListRow
+    title={record.id}
+    amount={record.name}
+    onPress={() => onPress(record)}
+    testID="currency-row"
+  />
+);
+
+export default CurrencyRow;

@@ -1,0 +1,12 @@
+import ListRow from '../common/ListRow';
+
+const CustomerRow = ({record, onPress}) => (
+  <ListRow
+    title={record.name}
+    detail={record.contact}
+    onPress={() => onPress(record)}
+    testID="customer-row"
+  />
+);
+
+export default CustomerRow;

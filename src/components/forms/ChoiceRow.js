@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple, useTheme} from 'react-native-paper';
+import {TAP_SIZE} from '../../constants/theme';
+import AppText from '../common/AppText';
+import Glyph from '../common/Glyph';
+import FieldFrame from './FieldFrame';
+
+// A label, the chosen value and a chevron. Tapping it opens a list.
+const ChoiceRow = ({
+  name,
+  label,
+  text,
+  problem,
+  failedSaves,
+  hint,
+  onPress,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <FieldFrame
+      name={name}
+      problem={problem}
+      failedSaves={failedSaves}
+      hint={hint}>
+      <TouchableRipple
+        role="button"
+        onPress={() => onPress()}
+        style={[
+          styles.row,
+          {borderColor: problem ? colors.error : colors.line},
+        ]}
+        testID={`field-${name}`}>
+        <View style={styles.content}>
+          <AppText tone="muted" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText
+            kind={text ? 'strong' : 'body'}
+            tone="link"
+            style={styles.value}>
+            {text || t('common.choose')}
+          </AppText>
+          <Glyph name="chevron-right" />
+        </View>
+      </TouchableRipple>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TAP_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+  },
+  content: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  label: {maxWidth: '50%'},
+  value: {flex: 1, textAlign: 'right'},
+});
+
+export default ChoiceRow;

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import useReveal from '../../hooks/useReveal';
+import AppText from '../common/AppText';
+
+// A field with its problem, or else its hint, below it. `children` may be a
+// function of {anchor, page}, for an input that reports its focus.
+const FieldFrame = ({name, problem, failedSaves, hint, children, extras}) => {
+  const {t} = useTranslation();
+  const reveal = useReveal(failedSaves);
+  return (
+    <View ref={reveal.anchor} collapsable={false} style={styles.frame}>
+      {typeof children === 'function' ? children(reveal) : children}
+      {problem ? (
+        <AppText
+          kind="detail"
+          tone="error"
+          role="alert"
+          testID={`error-${name}`}>
+          {t(`problem.${problem.code}`, {replace: problem.params})}
+        </AppText>
+      ) : hint ? (
+        <AppText kind="detail" testID={`hint-${name}`}>
+          {hint}
+        </AppText>
+      ) : null}
+      {extras}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {gap: 3},
+});
+
+export default FieldFrame;

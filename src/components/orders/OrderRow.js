@@ -1,0 +1,62 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {exact, isNegative, isZero} from '../../domain/numbers/exact';
+import {isOverdue} from '../../domain/orders/standing';
+import useFormat from '../../hooks/useFormat';
+import {selectCustomersById} from '../../store/selectors';
+import AppText from '../common/AppText';
+import Cluster from '../common/Cluster';
+import ListRow from '../common/ListRow';
+import StagePill from './StagePill';
+
+const standingOf = ({stage, remembered}) => {
+  if (stage === 'cancelled') return ['kept', exact(remembered.paid)];
+  const balance = exact(remembered.balance);
+  if (isNegative(balance)) return ['overpaid', balance.neg()];
+  return isZero(balance) ? ['settled', balance] : ['balance', balance];
+};
+
+const OrderRow = ({record, now, isInset, onPress}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const customer = useSelector(state =>
+    selectCustomersById(state).get(record.customerId),
+  );
+  const [standing, amount] = standingOf(record);
+  const count = record.remembered.excluded;
+  const warnings = [
+    now && isOverdue(record, now) && t('home.overdue'),
+    count > 0 && t('cost.excluded', {count}),
+  ];
+
+  return (
+    <ListRow
+      title={record.title}
+      amount={format.money(amount, record.currency)}
+      detail={`${customer?.name} · ${format.dueAt(record.dueAt)}`}
+      isInset={isInset}
+      onPress={() => onPress(record)}
+      testID="order-row">
+      <Cluster>
+        <StagePill stage={record.stage} />
+        {warnings.filter(Boolean).map(text => (
+          <AppText key={text} kind="detail" tone="error" style={styles.warning}>
+            {text}
+          </AppText>
+        ))}
+        <AppText kind="detail" style={styles.standing}>
+          {t(`standing.${standing}`)}
+        </AppText>
+      </Cluster>
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  warning: {fontWeight: 'bold'},
+  standing: {marginLeft: 'auto'},
+});
+
+export default memo(OrderRow);

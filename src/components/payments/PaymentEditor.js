@@ -1,0 +1,151 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {priceOrder} from '../../domain/costing/orderPrice';
+import {dayOf} from '../../domain/dates';
+import {paymentSchema} from '../../domain/forms/recordForms';
+import {newId} from '../../domain/newId';
+import {exact} from '../../domain/numbers/exact';
+import {priceToHold} from '../../domain/orders/heldPrice';
+import {PAYMENT_KINDS} from '../../domain/rules/recordRules';
+import useForm from '../../hooks/useForm';
+import useFormat from '../../hooks/useFormat';
+import usePrompts from '../../hooks/usePrompts';
+import {putPayment, removePayment} from '../../store/commands/payments';
+import ChipButton from '../buttons/ChipButton';
+import DeleteButton from '../buttons/DeleteButton';
+import Cluster from '../common/Cluster';
+import Section from '../common/Section';
+import ChipField from '../forms/ChipField';
+import DateTimeControl from '../forms/DateTimeControl';
+import FormPage from '../forms/FormPage';
+import NotesField from '../forms/NotesField';
+import NumberField from '../forms/NumberField';
+import SaveFooter from '../forms/SaveFooter';
+import TickBox from '../forms/TickBox';
+
+const firstKindFor = ({stage}, payments) => {
+  if (!payments.length) return 'deposit';
+  return stage === 'cancelled' ? 'refund' : 'payment';
+};
+
+const PaymentEditor = ({whole, paymentId}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const {confirm} = usePrompts();
+
+  // The order as it was on opening, and its figures without this payment.
+  const [{order, lines, payments}] = useState(whole);
+  const {currency} = order;
+  const saved = payments.find(({id}) => id === paymentId);
+  const figures = useMemo(
+    () =>
+      priceOrder(
+        order,
+        lines,
+        payments.filter(payment => payment !== saved),
+      ),
+    [order, lines, payments, saved],
+  );
+  const count = figures.excluded.length;
+
+  const [initialValues] = useState(() => ({
+    id: newId(),
+    orderId: order.id,
+    kind: firstKindFor(order, payments),
+    date: dayOf(new Date()),
+    note: '',
+    ...saved,
+    amount: format.moneyField(saved?.amount ?? null, currency),
+    currency,
+    holdsPrice: count === 0,
+  }));
+  const form = useForm(initialValues, paymentSchema);
+  const isRefund = form.values.kind === 'refund';
+  const offersHold =
+    !payments.length &&
+    !isRefund &&
+    order.agreedPrice === null &&
+    order.stage !== 'cancelled';
+  const money = value => format.money(value, currency);
+  const inFull = isRefund ? figures.paid : figures.balance;
+
+  const acceptsRefund = amount =>
+    exact(amount).lte(figures.paid) ||
+    confirm({
+      title: t('payment.largeRefundTitle'),
+      text: t('payment.largeRefundText', {
+        refund: money(amount),
+        paid: money(figures.paid),
+      }),
+      confirm: t('payment.largeRefundConfirm'),
+    });
+
+  const save = form.onSave(async payment => {
+    if (isRefund && !(await acceptsRefund(payment.amount))) return;
+    await dispatch(
+      putPayment(payment, {holdsPrice: offersHold && payment.holdsPrice}),
+    );
+    form.close();
+  });
+
+  return (
+    <FormPage footer={<SaveFooter onSave={save} />}>
+      <Section>
+        <ChipField
+          {...form.field('kind')}
+          label={t('field.kind')}
+          options={PAYMENT_KINDS.map(kind => ({
+            value: kind,
+            label: t(`paymentKind.${kind}`),
+          }))}
+        />
+        <NumberField
+          {...form.field('amount')}
+          autoFocus={!saved}
+          label={t('field.inCurrency', {label: t('field.amount'), currency})}
+        />
+        {inFull.gt(0) ? (
+          <Cluster>
+            <ChipButton
+              label={t(
+                isRefund ? 'payment.refundAll' : 'payment.wholeBalance',
+                {amount: money(inFull)},
+              )}
+              onPress={() =>
+                form.set('amount', format.moneyField(inFull, currency))
+              }
+              testID="payment-in-full"
+            />
+          </Cluster>
+        ) : null}
+        {offersHold ? (
+          <TickBox
+            label={t('hold.tick', {
+              price: money(priceToHold(figures, currency)),
+            })}
+            detail={count ? t('hold.excluded', {count}) : t('hold.text')}
+            isTicked={form.values.holdsPrice}
+            onChange={isTicked => form.set('holdsPrice', isTicked)}
+            testID="field-holdsPrice"
+          />
+        ) : null}
+        <DateTimeControl {...form.field('date')} label={t('field.date')} />
+        <NotesField {...form.field('note')} />
+      </Section>
+      {saved ? (
+        <Section>
+          <DeleteButton
+            form={form}
+            label={t('payment.delete')}
+            name={`${t(`paymentKind.${saved.kind}`)}, ${money(saved.amount)}`}
+            command={removePayment(saved)}
+          />
+        </Section>
+      ) : null}
+    </FormPage>
+  );
+};
+
+export default PaymentEditor;

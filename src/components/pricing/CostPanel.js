@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {Divider} from 'react-native-paper';
+import useFormat from '../../hooks/useFormat';
+import FigureRow from '../common/FigureRow';
+import Notice from '../common/Notice';
+import RoundingRow from '../common/RoundingRow';
+import Section from '../common/Section';
+import AgreedPriceFields from './AgreedPriceFields';
+
+const COSTS = ['ingredients', 'labour', 'decoration', 'overhead'];
+
+// `children` are the warnings, which stand right below the suggested price.
+const CostPanel = ({draft, children}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {figures, cautions, currency} = draft;
+
+  const row = (name, isStrong, show = format.money) => (
+    <FigureRow
+      key={name}
+      isStrong={isStrong}
+      label={t(`cost.${name}`)}
+      value={figures ? show(figures[name], currency) : t('common.noFigure')}
+      testID={`cost-${name}`}
+    />
+  );
+
+  return (
+    <Section title={t('order.price')}>
+      {COSTS.map(name => row(name))}
+      {figures ? (
+        <RoundingRow
+          rows={COSTS.map(name => figures[name])}
+          total={figures.subtotal}
+          currency={currency}
+        />
+      ) : null}
+      <Divider />
+      {row('subtotal', true)}
+      {row('suggested', true)}
+      {children}
+      <AgreedPriceFields draft={draft} />
+      {cautions.isBelowCost ? (
+        <Notice
+          isGrave
+          text={t('caution.belowCost', {
+            loss: format.money(figures.profit.neg(), currency),
+          })}
+          testID="cost-below"
+        />
+      ) : null}
+      {row('paid')}
+      {figures ? (
+        <RoundingRow
+          rows={[figures.price, figures.paid.neg()]}
+          total={figures.balance}
+          currency={currency}
+        />
+      ) : null}
+      {row('balance', true, format.balance)}
+    </Section>
+  );
+};
+
+export default CostPanel;

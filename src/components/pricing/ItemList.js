@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {MAX_LIST_ITEMS} from '../../constants/limits';
+import ChipButton from '../buttons/ChipButton';
+import GlyphButton from '../buttons/GlyphButton';
+import LinkButton from '../buttons/LinkButton';
+import Cluster from '../common/Cluster';
+import Columns from '../common/Columns';
+import NumberField from '../forms/NumberField';
+import TextField from '../forms/TextField';
+
+// The named items that a total is made of. `list` is the form's array, `amount`
+// the number field of an item, and `total` the plain field that the list replaces.
+const ItemList = ({form, list, amount, amountLabel, total}) => {
+  const {t} = useTranslation();
+  const items = form.values[list];
+  const suggestions = t(`items.${list}.suggestions`, {returnObjects: true});
+
+  // The first item takes over the total, and the last one hands it back.
+  const add = label => {
+    form.set(list, [...items, {label, [amount]: form.values[total]}]);
+    form.set(total, '');
+  };
+  const fold = () => {
+    form.set(total, items[0][amount]);
+    form.set(list, []);
+  };
+  const remove = at =>
+    items.length === 1
+      ? fold()
+      : form.set(
+          list,
+          items.filter((_, index) => index !== at),
+        );
+
+  if (!items.length) {
+    return (
+      <LinkButton
+        icon="format-list-bulleted"
+        label={t(`items.${list}.start`)}
+        onPress={() => add(suggestions[0])}
+        testID={`${list}-start`}
+      />
+    );
+  }
+  const unused = suggestions.filter(
+    label => !items.some(item => item.label === label),
+  );
+  return (
+    <>
+      {items.map((item, at) => (
+        <View key={at} style={styles.item}>
+          <View style={styles.fields}>
+            <Columns>
+              <TextField
+                {...form.field(`${list}.${at}.label`)}
+                label={t(`items.${list}.label`)}
+              />
+              <NumberField
+                {...form.field(`${list}.${at}.${amount}`)}
+                label={amountLabel}
+              />
+            </Columns>
+          </View>
+          <GlyphButton
+            icon="close"
+            label={t('items.remove', {name: item.label})}
+            onPress={() => remove(at)}
+            testID={`${list}-remove`}
+          />
+        </View>
+      ))}
+      {items.length < MAX_LIST_ITEMS ? (
+        <Cluster>
+          {[...unused, ''].map(label => (
+            <ChipButton
+              key={label}
+              label={t('items.add', {name: label || t('items.other')})}
+              onPress={() => add(label)}
+              testID={`${list}-add`}
+            />
+          ))}
+        </Cluster>
+      ) : null}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: {flexDirection: 'row', marginRight: -12},
+  fields: {flex: 1},
+});
+
+export default ItemList;

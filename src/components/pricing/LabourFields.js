@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {hoursOf} from '../../domain/costing/orderPrice';
+import useFormat from '../../hooks/useFormat';
+import Columns from '../common/Columns';
+import FigureRow from '../common/FigureRow';
+import Section from '../common/Section';
+import NumberField from '../forms/NumberField';
+import ItemList from './ItemList';
+import KeepAsDefault from './KeepAsDefault';
+
+const LabourFields = ({draft}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {form, order, currency} = draft;
+  const isItemised = form.values.labourItems.length > 0;
+  return (
+    <Section title={t('cost.labour')}>
+      <Columns>
+        {isItemised ? null : (
+          <NumberField
+            {...form.field('labourHours')}
+            label={t('field.labourHours')}
+          />
+        )}
+        <NumberField
+          {...form.field('hourlyRate')}
+          label={t('field.ratePerHour', {currency})}
+        />
+      </Columns>
+      <ItemList
+        form={form}
+        list="labourItems"
+        amount="hours"
+        amountLabel={t('field.labourHours')}
+        total="labourHours"
+      />
+      {isItemised && order ? (
+        <FigureRow
+          isStrong
+          label={t('items.totalHours')}
+          value={format.number(hoursOf(order))}
+          testID="labour-hours"
+        />
+      ) : null}
+      <KeepAsDefault
+        draft={draft}
+        field="hourlyRate"
+        setting="defaultHourlyRate"
+      />
+    </Section>
+  );
+};
+
+export default LabourFields;

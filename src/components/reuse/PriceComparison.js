@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import useComparisonRows from '../../hooks/useComparisonRows';
+import FigureRows from '../common/FigureRows';
+import Notice from '../common/Notice';
+
+// Then and now. `children` are the ways to choose between them.
+const PriceComparison = ({comparison, currency, oldPrice, children}) => {
+  const {t} = useTranslation();
+  const comparisonRows = useComparisonRows();
+  return (
+    <Notice text={t('compare.changed')} testID="price-comparison">
+      <FigureRows rows={comparisonRows(comparison, currency, oldPrice)} />
+      {children}
+    </Notice>
+  );
+};
+
+export default PriceComparison;

@@ -1,0 +1,18 @@
+export const ROUTES = {
+  home: 'home',
+  ingredients: 'ingredients',
+  ingredient: 'ingredient',
+  recipes: 'recipes',
+  recipe: 'recipe',
+  line: 'line',
+  customers: 'customers',
+  customer: 'customer',
+  currencies: 'currencies',
+  order: 'order',
+  pastOrders: 'pastOrders',
+  reuse: 'reuse',
+  payments: 'payments',
+  payment: 'payment',
+  sheet: 'sheet',
+  settings: 'settings',
+};

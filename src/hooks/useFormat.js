@@ -1,0 +1,6 @@
+import {useSelector} from 'react-redux';
+import {selectFormat} from '../store/selectors';
+
+const useFormat = () => useSelector(selectFormat);
+
+export default useFormat;

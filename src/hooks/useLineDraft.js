@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useStore} from 'react-redux';
+import {amountOf, pricedFrom, withAmount} from '../domain/costing/lineCost';
+import {usable} from '../domain/forms/formFields';
+import {lineSchema} from '../domain/forms/recordForms';
+import {exact} from '../domain/numbers/exact';
+import {shortFieldText} from '../domain/numbers/numberText';
+import {obstacleBetween, startingUnit} from '../domain/units/convert';
+import {selectLastUnit, selectRecord} from '../store/selectors';
+import useForm from './useForm';
+import useFormat from './useFormat';
+import useIngredientEdits from './useIngredientEdits';
+
+// One line as it is being edited. Its amount is typed at `scale` and kept at base.
+const useLineDraft = (opening, scale, isFrozen) => {
+  const store = useStore();
+  const {locale} = useFormat();
+  const [priced, setPriced] = useState(opening);
+
+  // An amount whose text is rounded stays exact until the text is changed.
+  const pin = value => ({
+    value,
+    text: value ? shortFieldText(value, locale) : '',
+  });
+  const [pinned, setPinned] = useState(() =>
+    pin(opening.amount && amountOf(opening).mul(scale)),
+  );
+  const [initialValues] = useState({amount: pinned.text, unit: opening.unit});
+  const form = useForm(
+    initialValues,
+    lineSchema,
+    priced.ingredientId !== opening.ingredientId,
+  );
+
+  useIngredientEdits(follow => {
+    // A line that is only now being added has no price to keep.
+    if (!isFrozen || !opening.amount) setPriced(line => follow([line])[0]);
+  });
+
+  const typed = usable(form.cast.amount);
+  const amount =
+    typed && (form.values.amount === pinned.text ? pinned.value : exact(typed));
+  const line = {...priced, unit: form.values.unit};
+
+  return {
+    form,
+    amount,
+    line: amount
+      ? withAmount(line, amount.div(scale))
+      : {...line, amount: null},
+    setPriced,
+
+    restate: other => {
+      const next = pin(other.amount);
+      setPinned(next);
+      form.set('amount', next.text);
+      form.set('unit', other.unit);
+    },
+
+    swapTo: id => {
+      const ingredient = selectRecord(store.getState(), 'ingredients', id);
+      setPriced(current => pricedFrom(current, ingredient));
+      // 250 g of one thing must not turn into 250 pieces of another.
+      if (
+        obstacleBetween(line.unit, ingredient.packUnit, null) === 'otherFamily'
+      ) {
+        form.set('amount', '');
+        form.set(
+          'unit',
+          startingUnit(
+            ingredient,
+            selectLastUnit(store.getState(), ingredient),
+          ),
+        );
+      }
+    },
+  };
+};
+
+export default useLineDraft;

@@ -1,0 +1,16 @@
+import {createContext, useContext, useEffect, useRef} from 'react';
+
+export const RevealContext = createContext(null);
+
+// Ties a field to the page that scrolls it. Put `anchor` on the field's outer
+// view. After a failed Save, the first field with a problem comes into view.
+const useReveal = failedSaves => {
+  const page = useContext(RevealContext);
+  const anchor = useRef(null);
+  useEffect(() => {
+    if (failedSaves) page.showProblem(anchor, failedSaves);
+  }, [page, failedSaves]);
+  return {anchor, page};
+};
+
+export default useReveal;

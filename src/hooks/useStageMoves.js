@@ -1,0 +1,100 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+import {priceOrder} from '../domain/costing/orderPrice';
+import {compareWithToday} from '../domain/costing/priceChanges';
+import {priceToHold} from '../domain/orders/heldPrice';
+import {withTodaysPrices} from '../domain/orders/reuse';
+import {hasLivePrices} from '../domain/orders/stages';
+import {moveOrder} from '../store/commands/orders';
+import {
+  selectIngredientsById,
+  selectSettings,
+  selectWholeOrder,
+} from '../store/selectors';
+import useComparisonRows from './useComparisonRows';
+import useFormat from './useFormat';
+import usePriceChoice from './usePriceChoice';
+import usePrompts from './usePrompts';
+
+// Gives `move(stage)` for a saved order, with the questions that come first.
+const useStageMoves = id => {
+  const {t} = useTranslation();
+  const store = useStore();
+  const format = useFormat();
+  const {confirm} = usePrompts();
+  const comparisonRows = useComparisonRows();
+  const askPriceChoice = usePriceChoice();
+
+  // Resolves with whether to hold the price, or null if she backs out.
+  const askToHold = async ({order, lines}) => {
+    if (order.agreedPrice !== null) return false;
+    const figures = priceOrder(order, lines);
+    const price = format.money(
+      priceToHold(figures, order.currency),
+      order.currency,
+    );
+    const count = figures.excluded.length;
+    let holdsPrice = count === 0;
+    const isConfirmed = await confirm({
+      title: t('hold.title'),
+      text: count ? t('hold.excluded', {count}) : t('hold.text'),
+      tick: {
+        label: t('hold.tick', {price}),
+        startsTicked: holdsPrice,
+        onChange: isTicked => {
+          holdsPrice = isTicked;
+        },
+      },
+      confirm: t('hold.confirm'),
+    });
+    return isConfirmed ? holdsPrice : null;
+  };
+
+  const confirmOrder = async (saved, state) => {
+    const priceChoice = await askPriceChoice(saved);
+    if (priceChoice === null) return null;
+    const holdsPrice = await askToHold(
+      priceChoice === 'today'
+        ? withTodaysPrices(
+            saved,
+            selectIngredientsById(state),
+            selectSettings(state),
+          )
+        : saved,
+    );
+    return holdsPrice === null ? null : {priceChoice, holdsPrice};
+  };
+
+  const agreesToThaw = ({order, lines}, state) => {
+    const comparison = compareWithToday(
+      order,
+      lines,
+      selectIngredientsById(state),
+      order.hourlyRate,
+    );
+    return (
+      !comparison ||
+      confirm({
+        title: t('thaw.title'),
+        text: t('thaw.text'),
+        rows: comparisonRows(comparison, order.currency),
+        confirm: t('thaw.confirm'),
+      })
+    );
+  };
+
+  return async stage => {
+    const state = store.getState();
+    const saved = selectWholeOrder(state, id);
+    const from = saved.order.stage;
+    const isThaw = hasLivePrices(stage) && !hasLivePrices(from);
+    if (isThaw && !(await agreesToThaw(saved, state))) return;
+    const choices =
+      from === 'enquiry' && stage === 'confirmed'
+        ? await confirmOrder(saved, state)
+        : {};
+    if (choices) await store.dispatch(moveOrder(id, stage, choices));
+  };
+};
+
+export default useStageMoves;

@@ -1,0 +1,20 @@
+import {useSelector} from 'react-redux';
+import SearchableList from '../components/common/SearchableList';
+import OrderRow from '../components/orders/OrderRow';
+import useReply from '../hooks/useReply';
+import {selectPastOrderSearch} from '../store/searchSelectors';
+
+const PastOrdersScreen = () => {
+  const search = useSelector(selectPastOrderSearch);
+  const reply = useReply();
+  return (
+    <SearchableList
+      name="orders"
+      search={search}
+      Row={OrderRow}
+      onPress={({id}) => reply(id)}
+    />
+  );
+};
+
+export default PastOrdersScreen;
