@@ -15,7 +15,7 @@ const useCurrencyChange = form => {
     const from = form.values[field];
     const to = await visit(ROUTES.currencies, {current: from});
     if (!to || to === from) return null;
-    const typed = amounts.filter(({text}) => text.trim());
+    const typed = amounts.filter(({text}) => !['', '0'].includes(text.trim()));
     if (typed.length || note) {
       const answer = await ask({
         title: t('currencyChange.title', {from, to}),

@@ -9,7 +9,8 @@ import FractionKeys from '../components/forms/FractionKeys';
 import NumberField from '../components/forms/NumberField';
 import UnitField from '../components/forms/UnitField';
 import Equivalents from '../components/lines/Equivalents';
-import LineResult from '../components/lines/LineResult';
+import LineCost from '../components/lines/LineCost';
+import LineWarning from '../components/lines/LineWarning';
 import {ROUTES} from '../constants/routes';
 import {exact} from '../domain/numbers/exact';
 import {RECORDS} from '../domain/rules/recordRules';
@@ -66,28 +67,31 @@ const LineScreen = ({route}) => {
   return (
     <FormPage
       footer={
-        <Footer>
-          {isNew ? (
+        <>
+          <LineCost line={line} scale={scale} currency={currency} />
+          <Footer>
+            {isNew ? (
+              <ActionButton
+                label={t('line.addAnother')}
+                onPress={finish(true)}
+                testID="line-next"
+              />
+            ) : (
+              <ActionButton
+                tone="error"
+                label={t('common.remove')}
+                onPress={() => form.close({isRemoved: true})}
+                testID="form-delete"
+              />
+            )}
             <ActionButton
-              label={t('line.addAnother')}
-              onPress={finish(true)}
-              testID="line-next"
+              isMain
+              label={t('common.done')}
+              onPress={finish(false)}
+              testID="form-save"
             />
-          ) : (
-            <ActionButton
-              tone="error"
-              label={t('common.remove')}
-              onPress={() => form.close({isRemoved: true})}
-              testID="form-delete"
-            />
-          )}
-          <ActionButton
-            isMain
-            label={t('common.done')}
-            onPress={finish(false)}
-            testID="form-save"
-          />
-        </Footer>
+          </Footer>
+        </>
       }>
       <Section>
         <ChoiceRow
@@ -112,12 +116,7 @@ const LineScreen = ({route}) => {
           label={t('field.unit')}
           families={familiesFor(line.basis ?? {packUnit: line.unit})}
         />
-        <LineResult
-          line={line}
-          scale={scale}
-          currency={currency}
-          onChange={setPriced}
-        />
+        <LineWarning line={line} currency={currency} onChange={setPriced} />
       </Section>
       {amount ? (
         <Equivalents

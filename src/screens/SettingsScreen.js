@@ -9,7 +9,6 @@ import FormPage from '../components/forms/FormPage';
 import NumberField from '../components/forms/NumberField';
 import SaveFooter from '../components/forms/SaveFooter';
 import {wallClockOf} from '../domain/dates';
-import {costText} from '../domain/forms/orderForm';
 import {settingsSchema} from '../domain/forms/recordForms';
 import useCurrencyChange from '../hooks/useCurrencyChange';
 import useForm from '../hooks/useForm';
@@ -30,15 +29,13 @@ const SettingsScreen = () => {
   const initialValues = useMemo(
     () => ({
       defaultCurrency: settings.defaultCurrency,
-      defaultHourlyRate: costText(
+      defaultHourlyRate: format.moneyField(
         settings.defaultHourlyRate,
         settings.defaultCurrency,
-        format,
       ),
-      defaultOverhead: costText(
+      defaultOverhead: format.moneyField(
         settings.defaultOverhead,
         settings.defaultCurrency,
-        format,
       ),
       defaultMarginPct: format.field(settings.defaultMarginPct),
     }),

@@ -3,7 +3,7 @@ import {useTheme} from 'react-native-paper';
 import {GUTTER, PINNED_TEXT_SCALE} from '../../constants/theme';
 import AppText from './AppText';
 
-const TotalBar = ({label, value, testID}) => {
+const TotalBar = ({label, value, detail, testID}) => {
   const {colors} = useTheme();
   return (
     <View style={[styles.bar, {backgroundColor: colors.bar}]}>
@@ -20,6 +20,15 @@ const TotalBar = ({label, value, testID}) => {
         testID={testID}>
         {value}
       </AppText>
+      {detail ? (
+        <AppText
+          kind="detail"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          style={styles.detail}
+          testID={`${testID}-detail`}>
+          {detail}
+        </AppText>
+      ) : null}
     </View>
   );
 };
@@ -34,6 +43,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   label: {flexShrink: 1},
+  detail: {width: '100%', textAlign: 'right'},
   value: {marginLeft: 'auto', flexShrink: 1, textAlign: 'right'},
 });
 

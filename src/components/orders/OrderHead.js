@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ROUTES} from '../../constants/routes';
@@ -15,7 +17,11 @@ import StageCard from './StageCard';
 const OrderHead = ({draft: {base, form, tally}, save}) => {
   const {t} = useTranslation();
   const open = useOpen();
+  const navigation = useNavigation();
   const {order} = base;
+  useEffect(() => {
+    navigation.setOptions({title: order.title});
+  }, [navigation, order.title]);
   const source = useRecord('orders', order.reusedFromId);
   const afterSaving = next => form.action(async () => (await save()) && next());
   const goTo = (route, id = order.id) => afterSaving(() => open(route, {id}));

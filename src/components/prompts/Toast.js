@@ -4,7 +4,7 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../common/AppText';
 
-const SHOWN_MS = 4000;
+const SHOWN_MS = 3000;
 const ABOVE_FOOTER = 96;
 
 // Unlike Paper's Snackbar, it lets taps through to whatever it covers.
