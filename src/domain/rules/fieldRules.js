@@ -45,7 +45,7 @@ const textUpTo = max => value => {
 const shortText = textUpTo(MAX_NAME_LENGTH);
 
 export const name = value => (shortText(value).trim() ? value : refuse(null));
-export const id = name;
+export const id = value => name(value);
 export const label = optional(shortText, '');
 export const contact = optional(textUpTo(MAX_CONTACT_LENGTH), '');
 export const notes = optional(textUpTo(MAX_NOTES_LENGTH), '');

@@ -14,9 +14,9 @@ export const utf8Length = text => {
   return text.length + wide.length + widest.length;
 };
 
-export const tooLarge = () =>
-  new Problem('fileTooLarge', {megabytes: MAX_BACKUP_BYTES / 1024 / 1024});
-
 export const checkFileSize = bytes => {
-  if (bytes > MAX_BACKUP_BYTES) throw tooLarge();
+  if (bytes <= MAX_BACKUP_BYTES) return;
+  throw new Problem('fileTooLarge', {
+    megabytes: MAX_BACKUP_BYTES / 1024 / 1024,
+  });
 };
