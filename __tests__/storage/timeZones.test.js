@@ -1,4 +1,4 @@
-/** @jest-environment <rootDir>/__tests__/storage/helpers/timeZoneEnvironment.js */
+/** @jest-environment ./__tests__/storage/helpers/timeZoneEnvironment.js */
 /* global setTimeZone */
 import {
   bakeryWith,
