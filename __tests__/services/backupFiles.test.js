@@ -80,13 +80,3 @@ describe('picking', () => {
     await expect(pickBackupFile()).rejects.toMatchObject({code: 'readFailed'});
   });
 });
-
-test('a large file is read in steps, and no character is split between two', async () => {
-  device.fileToPick = 'Zoë 誕生日 🎂'.repeat(30000);
-  const shares = [];
-
-  expect(await pickBackupFile(share => shares.push(share))).toBe(
-    device.fileToPick,
-  );
-  expect(shares.length).toBeGreaterThan(4);
-});

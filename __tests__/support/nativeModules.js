@@ -48,3 +48,6 @@ jest.mock(
   'react-native-share',
   () => require('./fakes/shareSheets').androidShare,
 );
+
+// Hermes has no plural rules, so the app's text must do without them here too.
+delete Intl.PluralRules;

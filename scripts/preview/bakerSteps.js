@@ -99,6 +99,17 @@ const bakerSteps = app => {
       await app.tap('form-save');
     },
 
+    // From an open order to the reuse screen, with its customer chosen.
+    reuseFor: async customer => {
+      await app.tap('order-reuse');
+      await app.eventually(async () => {
+        if ((await app.texts('order-reuse')).length)
+          throw new Error('The order is still showing');
+      });
+      await app.tap('field-customerId');
+      await app.tap('customer-row', customer);
+    },
+
     // On the Payments screen.
     addPayment: async (kind, amount) => {
       await app.tap('list-add');

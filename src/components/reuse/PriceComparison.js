@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import useComparisonRows from '../../hooks/useComparisonRows';
 import FigureRows from '../common/FigureRows';
 import Notice from '../common/Notice';
@@ -9,10 +10,14 @@ const PriceComparison = ({comparison, currency, oldPrice, children}) => {
   const comparisonRows = useComparisonRows();
   return (
     <Notice text={t('compare.changed')} testID="price-comparison">
-      <FigureRows rows={comparisonRows(comparison, currency, oldPrice)} />
+      <View style={styles.rows} testID="comparison">
+        <FigureRows rows={comparisonRows(comparison, currency, oldPrice)} />
+      </View>
       {children}
     </Notice>
   );
 };
+
+const styles = StyleSheet.create({rows: {gap: 6}});
 
 export default PriceComparison;
