@@ -1,5 +1,6 @@
 import {
   earningsOf,
+  isBelowCost,
   marginAt,
   markupFor,
   sharesOf,
@@ -37,7 +38,13 @@ const priced = fields => {
   };
   const figures = priceOrder(order, [LINE]);
   return {
-    earnings: mapValues(earningsOf(order, figures), String),
+    earnings: mapValues(
+      {
+        ...earningsOf(order, figures),
+        isBelowCost: isBelowCost(figures, order.currency),
+      },
+      String,
+    ),
     shares: Object.fromEntries(
       sharesOf(figures).map(({name, percent}) => [name, String(percent)]),
     ),

@@ -69,6 +69,7 @@ test('each recipe has its own cost, and follows the order unless given a size', 
   await app.tap('part-add');
   await app.tap('recipe-row', 'Buttercream');
   await sees('part-cost', '25.00 USD', '10.00 USD');
+  await app.tap('part-own-size', 1);
   await baker.fill({'ownServings.1': '15', servings: '50'});
   await sees('part-cost', '50.00 USD', '6.00 USD');
   await sees('price-warnings', 'Only ingredients scaled');

@@ -87,6 +87,7 @@ test('lines are reordered and removed', async () => {
   );
   await app.tap('line-row');
   await app.tap('form-delete');
+  await app.tap('dialog-confirm');
   await sees('recipe-cost', '2.00 USD');
 });
 

@@ -108,7 +108,7 @@ test('a refund larger than what was received is queried', async () => {
   await openCake({}, withDeposit);
   await app.tap('order-payments');
   await baker.addPayment('refund', '41');
-  await mentions('dialog', 'only 40.00 USD has been paid');
+  await mentions('dialog', 'only 40.00 USD has been received');
 });
 
 test('payments fix the currency, and are named before a delete', async () => {

@@ -198,7 +198,7 @@ export const acceptanceChecks = getApp => {
     await withOrder(baker);
     await app.tap('home-settings');
     await app.pickBackup('Eggs, flour, candles');
-    await mentions('dialog', 'Not a valid backup', 'not JSON');
+    await mentions('dialog', 'Not a valid backup', 'another kind of file');
     await app.restart();
     await mentions('order-row', 'Birthday cake', '100.00 USD');
   });

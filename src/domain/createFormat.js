@@ -41,7 +41,8 @@ export const createFormat = (locale, t) => {
     return `${figure} ${unitName(unit, value)}`;
   };
 
-  const betterText = ({use, terms, isAbout}) => {
+  const betterText = ({use, isPinch, terms, isAbout}) => {
+    if (isPinch) return t('measure.pinch');
     if (use) return t('measure.use', {pieces: number(use)});
     const amount = terms.map(termText).join(' + ');
     return isAbout ? t('measure.about', {amount}) : amount;

@@ -19,7 +19,13 @@ import useFormat from './useFormat';
 import useProblemText from './useProblemText';
 import usePrompts from './usePrompts';
 
-const COUNTED_TYPES = ['orders', 'customers', 'recipes', 'ingredients'];
+const COUNTED_TYPES = [
+  'orders',
+  'customers',
+  'recipes',
+  'ingredients',
+  'payments',
+];
 
 // The device layer knows the size limit only by its code.
 const nameSizeLimit = error => {
@@ -107,12 +113,19 @@ const useBackup = () => {
       ]
         .filter(Boolean)
         .join(' '),
+      isGrave: true,
       rows: COUNTED_TYPES.map(type => ({
         label: t(`group.${type}`),
-        value: t(isBlocked() ? 'backup.inFile' : 'backup.nowAndInFile', {
-          now: format.number(countRecords(store.getState().shelves, type)),
-          inFile: format.number(countRecords(shelves, type)),
-        }),
+        // Payments are not all in memory, so only the file's are counted.
+        value: t(
+          isBlocked() || type === 'payments'
+            ? 'backup.inFile'
+            : 'backup.nowAndInFile',
+          {
+            now: format.number(countRecords(store.getState().shelves, type)),
+            inFile: format.number(countRecords(shelves, type)),
+          },
+        ),
       })),
       confirm: t('backup.replace'),
     });

@@ -18,19 +18,23 @@ const useComparisonRows = () => {
       label,
       value: t('compare.change', {before: money(one), after: money(other)}),
     });
-    const margin = marginAt(oldPrice, after.subtotal);
+    // A margin that counted a lost line as free would look better than it is.
+    const lost = after.excluded.length - before.excluded.length;
+    const margin = lost <= 0 && marginAt(oldPrice, after.subtotal);
     return [
-      ...ingredients.map(row => change(row.name, row.before, row.after)),
-      rate && change(t('field.hourlyRate'), rate.before, rate.after),
       {
         ...change(t('cost.suggested'), before.suggested, after.suggested),
         isStrong: true,
+        warning: lost > 0 && t('compare.losesLines', {count: lost}),
       },
       margin && {
         label: t('compare.marginLeft', {price: money(oldPrice)}),
         value: format.percent(margin),
         isStrong: true,
+        tone: margin.lt(0) ? 'error' : undefined,
       },
+      rate && change(t('field.hourlyRate'), rate.before, rate.after),
+      ...ingredients.map(row => change(row.name, row.before, row.after)),
     ].filter(Boolean);
   };
 };

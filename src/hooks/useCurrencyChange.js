@@ -21,6 +21,7 @@ const useCurrencyChange = form => {
         title: t('currencyChange.title', {from, to}),
         text: [t('currencyChange.text'), note].filter(Boolean).join(' '),
         rows: typed.map(({label, text}) => ({label, value: `${text} ${to}`})),
+        isGrave: typed.length > 0,
         confirm: typed.length
           ? t('currencyChange.keep')
           : t('currencyChange.change'),

@@ -4,6 +4,16 @@ import {sameData} from '../domain/collections';
 import {isProblem} from '../domain/Problem';
 import useFormat from './useFormat';
 
+// A good number can pass through these on its way, so they wait until the field
+// is left. An empty field complains only after Save, and the rest at once.
+const HALF_TYPED = [
+  'notANumber',
+  'notPositive',
+  'groups',
+  'range',
+  'noFractions',
+];
+
 // The state of a set of fields. `values` is what was typed, and `cast` is what it
 // means, worked out once for each keystroke. The fields start again whenever
 // `initialValues` come to differ.
@@ -22,12 +32,10 @@ const useFields = (initialValues, schemaFor) => {
     return {schema: current, cast: current.cast(values, {assert: false})};
   }, [schemaFor, locale, values, initialValues]);
 
-  // An empty field complains only after Save, and a half-typed one only once it
-  // is left. Two readings are offered at once.
   const isDue = (name, {code}) =>
     failedSaves > 0 ||
-    code === 'ambiguous' ||
-    (code !== 'required' && getIn(touched, name));
+    (code !== 'required' &&
+      (!HALF_TYPED.includes(code) || getIn(touched, name)));
 
   return {
     values,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {marginAt} from '../domain/costing/earnings';
+import {useDispatch, useSelector} from 'react-redux';
+import {isBelowCost, marginAt} from '../domain/costing/earnings';
 import {isPlausibleDensity} from '../domain/units/densities';
 import {previewIngredient, putIngredient} from '../store/commands/ingredients';
+import {selectCustomersById} from '../store/selectors';
 import useFormat from './useFormat';
 import usePrompts from './usePrompts';
 
@@ -15,6 +16,7 @@ const useIngredientSave = opening => {
   const dispatch = useDispatch();
   const format = useFormat();
   const {confirm} = usePrompts();
+  const customers = useSelector(selectCustomersById);
 
   const acceptsDensity = ({densityGPerMl: density}) =>
     !density ||
@@ -40,13 +42,19 @@ const useIngredientSave = opening => {
             ]
           : ['cost', figures => money(figures.subtotal)];
     return {
-      label: order.title,
+      label: [
+        order.title,
+        customers.get(order.customerId).name,
+        format.day(order.dueAt.slice(0, 10)),
+      ].join(' · '),
       detail: t(`impact.${key}`, {
         before: show(before),
         after: show(after),
         price: money(after.price),
       }),
-      warning: losesLine && t('impact.orderLosesLine'),
+      warning: losesLine
+        ? t('impact.orderLosesLine')
+        : isBelowCost(after, order.currency) && t('cautionInBrief.below'),
     };
   };
 

@@ -17,6 +17,7 @@ const useLeaveGuard = hasChanges => {
       (await confirm({
         title: t('leave.title'),
         text: t('leave.text'),
+        isGrave: true,
         confirm: t('leave.discard'),
         cancel: t('leave.stay'),
       }));

@@ -1,5 +1,11 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {cautionsAbout} from '../domain/costing/cautions';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {
   costLines,
   priceCostedOrder,
@@ -13,6 +19,7 @@ import {
   unreadablePricedField,
 } from '../domain/forms/orderForm';
 import {hasLivePrices} from '../domain/orders/stages';
+import useCautions from './useCautions';
 import useForm from './useForm';
 import useFormat from './useFormat';
 import useIngredientEdits from './useIngredientEdits';
@@ -20,7 +27,7 @@ import useIngredientEdits from './useIngredientEdits';
 // An order as it is being edited, priced afresh on each keystroke. The recipes
 // and lines (the "cake") stay outside the form, so typing never copies or costs them.
 // `order` and `figures` are null while a priced field cannot be read.
-const useOrderDraft = (base, resizedFrom) => {
+const useOrderDraft = base => {
   const format = useFormat();
   const [editedCake, setEditedCake] = useState(null);
   const savedCake = useMemo(
@@ -72,7 +79,7 @@ const useOrderDraft = (base, resizedFrom) => {
       : orderFromForm(base.order, cake.parts, form, format.locale);
   const figures = order && priceCostedOrder(order, costs, tally.paid);
 
-  // The size at which she last touched labour or decoration, or opened the order.
+  // Touching labour or decoration counts as reviewing them for the present size.
   const {labourHours, labourItems, decorationCost, decorationItems} =
     form.values;
   const fixedCosts = JSON.stringify([
@@ -81,12 +88,14 @@ const useOrderDraft = (base, resizedFrom) => {
     decorationCost,
     decorationItems,
   ]);
-  const [reviewed, setReviewed] = useState({
-    fixedCosts,
-    servings: resizedFrom ?? base.order.servings,
+  const noteReview = useEffectEvent(() => {
+    if (form.dirty) form.set('reviewedServings', usable(form.cast.servings));
   });
-  if (reviewed.fixedCosts !== fixedCosts)
-    setReviewed({fixedCosts, servings: usable(form.cast.servings)});
+  useEffect(() => {
+    noteReview();
+  }, [fixedCosts]);
+
+  const cautionsOf = useCautions();
 
   return {
     base,
@@ -100,7 +109,7 @@ const useOrderDraft = (base, resizedFrom) => {
     unreadable,
     order,
     figures,
-    cautions: figures ? cautionsAbout(order, figures, reviewed.servings) : {},
+    cautions: figures ? cautionsOf({order, lines: cake.lines}, figures) : [],
     markSaved: () => {
       setEditedCake(null);
       form.reset();

@@ -1,42 +1,49 @@
-import {useTranslation} from 'react-i18next';
+import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {outgrewAgreedPrice, priceToHold} from '../domain/orders/heldPrice';
+import {
+  isUnderSuggestion,
+  outgrewAgreedPrice,
+} from '../domain/orders/heldPrice';
 import {putOrder} from '../store/commands/orders';
-import useFormat from './useFormat';
-import usePrompts from './usePrompts';
+import usePriceQuestion from './usePriceQuestion';
 
 // Gives `save()`, which resolves true once the draft is on disk, and false if a
 // field is wrong or she backs out.
 const useOrderSave = ({base, form, cake, order, figures, markSaved}, isNew) => {
-  const {t} = useTranslation();
   const dispatch = useDispatch();
-  const format = useFormat();
-  const {ask} = usePrompts();
+  const askAboutPrice = usePriceQuestion();
 
-  const askAboutPrice = async () => {
-    const suggested = priceToHold(figures, order.currency);
-    const prices = {
-      agreed: format.money(order.agreedPrice, order.currency),
-      suggested: format.money(suggested, order.currency),
-    };
-    const answer = await ask({
-      title: t('priceQuestion.title', prices),
-      text: t('priceQuestion.text', prices),
-      confirm: t('priceQuestion.use', prices),
-      cancel: t('priceQuestion.keep', prices),
-    });
-    return {confirm: suggested, cancel: order.agreedPrice}[answer];
+  // The suggestion and size that she saw when she last typed the agreed price.
+  const agreement = {
+    text: form.values.agreedPrice,
+    suggested: figures?.suggested,
+    servings: order?.servings,
+  };
+  const [agreed, setAgreed] = useState(agreement);
+  if (agreed.text !== agreement.text || (!agreed.suggested && figures))
+    setAgreed(agreement);
+
+  const settlePrice = () => {
+    if (outgrewAgreedPrice(base, {order, lines: cake.lines}, figures)) {
+      return askAboutPrice(order, figures, base.order.servings);
+    }
+    const isOvertaken =
+      order.agreedPrice !== base.order.agreedPrice &&
+      figures.suggested.gt(agreed.suggested) &&
+      isUnderSuggestion(order, figures);
+    return isOvertaken
+      ? askAboutPrice(order, figures, agreed.servings)
+      : order.agreedPrice;
   };
 
   return async () => {
     if (!isNew && !form.hasChanges) return true;
     if (!form.check(cake.parts.length > 0)) return false;
-    const edited = {order, lines: cake.lines};
-    const agreedPrice = outgrewAgreedPrice(base, edited, figures)
-      ? await askAboutPrice()
-      : order.agreedPrice;
+    const agreedPrice = await settlePrice();
     if (agreedPrice === undefined) return false;
-    await dispatch(putOrder({...edited, order: {...order, agreedPrice}}));
+    await dispatch(
+      putOrder({order: {...order, agreedPrice}, lines: cake.lines}),
+    );
     if (!isNew) markSaved();
     return true;
   };

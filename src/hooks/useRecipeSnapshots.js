@@ -3,6 +3,7 @@ import {useStore} from 'react-redux';
 import {ROUTES} from '../constants/routes';
 import {
   linesOfPart,
+  linkedToRevived,
   recipeFromPart,
   withoutPart,
   withRecipeAt,
@@ -18,7 +19,7 @@ import usePrompts from './usePrompts';
 import useVisit from './useVisit';
 
 // What she can do with the recipes of an order draft. `at` is a part's index.
-const useRecipeSnapshots = ({form, cake, changeCake}) => {
+const useRecipeSnapshots = ({form, cake, changeCake, changeLines}) => {
   const {t} = useTranslation();
   const store = useStore();
   const format = useFormat();
@@ -66,6 +67,7 @@ const useRecipeSnapshots = ({form, cake, changeCake}) => {
     remove: async at => {
       const isAgreed = await confirm({
         title: t('part.removeTitle', {name: cake.parts[at].name}),
+        isGrave: true,
         confirm: t('common.remove'),
       });
       if (!isAgreed) return;
@@ -82,11 +84,12 @@ const useRecipeSnapshots = ({form, cake, changeCake}) => {
         title.trim() && title !== part.name
           ? `${part.name} (${title.trim()})`
           : t('part.adjustedName', {name: part.name});
+      const ingredients = selectIngredientsById(store.getState());
       const made = recipeFromPart(
         name,
         part,
         linesOfPart(cake.lines, at),
-        selectIngredientsById(store.getState()),
+        ingredients,
       );
       const names = made.revived.map(ingredient => ingredient.name).join(', ');
       const isAgreed = await confirm({
@@ -101,6 +104,8 @@ const useRecipeSnapshots = ({form, cake, changeCake}) => {
       });
       if (!isAgreed) return;
       await store.dispatch(putRecipe(made));
+      if (names)
+        changeLines(lines => linkedToRevived(lines, made.revived, ingredients));
       toast(t('part.saved'));
     }),
   };

@@ -11,6 +11,7 @@ import {
   selectSettings,
   selectWholeOrder,
 } from '../store/selectors';
+import useCautions from './useCautions';
 import useComparisonRows from './useComparisonRows';
 import useFormat from './useFormat';
 import usePriceChoice from './usePriceChoice';
@@ -21,25 +22,30 @@ const useStageMoves = id => {
   const {t} = useTranslation();
   const store = useStore();
   const format = useFormat();
-  const {confirm} = usePrompts();
+  const {confirm, shield} = usePrompts();
+  const cautionsOf = useCautions();
   const comparisonRows = useComparisonRows();
-  const askPriceChoice = usePriceChoice();
+  const {askPriceChoice} = usePriceChoice();
 
-  // Resolves with whether to hold the price, or null if she backs out.
-  const askToHold = async ({order, lines}) => {
-    if (order.agreedPrice !== null) return false;
+  // Resolves with whether to hold the price, or null if she backs out. A price
+  // that is already agreed needs a question only if it is below cost.
+  const askToHold = async cake => {
+    const {order, lines} = cake;
     const figures = priceOrder(order, lines);
+    const cautions = cautionsOf(cake, figures);
+    const isAgreed = order.agreedPrice !== null;
+    if (isAgreed && !cautions.some(({name}) => name === 'below')) return false;
     const price = format.money(
       priceToHold(figures, order.currency),
       order.currency,
     );
-    const count = figures.excluded.length;
-    let holdsPrice = count === 0;
+    let holdsPrice = !isAgreed && !figures.excluded.length;
     const isConfirmed = await confirm({
       title: t('hold.title'),
-      text: count ? t('hold.excluded', {count}) : t('hold.text'),
-      tick: {
+      cautions,
+      tick: !isAgreed && {
         label: t('hold.tick', {price}),
+        detail: t('hold.text'),
         startsTicked: holdsPrice,
         onChange: isTicked => {
           holdsPrice = isTicked;
@@ -93,7 +99,9 @@ const useStageMoves = id => {
       from === 'enquiry' && stage === 'confirmed'
         ? await confirmOrder(saved, state)
         : {};
-    if (choices) await store.dispatch(moveOrder(id, stage, choices));
+    if (!choices) return;
+    await store.dispatch(moveOrder(id, stage, choices));
+    shield();
   };
 };
 

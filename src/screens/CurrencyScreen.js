@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import CurrencyRow from '../components/common/CurrencyRow';
 import SearchableList from '../components/common/SearchableList';
-import {CURRENCY_CODES} from '../constants/currencies';
+import {CURRENCY_CODES, CURRENCY_SIGNS} from '../constants/currencies';
 import {foldText} from '../domain/foldText';
 import {searcherOf} from '../domain/search';
 import useReply from '../hooks/useReply';
@@ -25,7 +25,9 @@ const CurrencyScreen = ({route}) => {
       ...CURRENCY_CODES,
     ]);
     const currencies = [...codes].map(id => ({id, name: t(`currency.${id}`)}));
-    return searcherOf(currencies, ({id, name}) => foldText(`${id} ${name}`));
+    return searcherOf(currencies, ({id, name}) =>
+      foldText([id, name, ...CURRENCY_SIGNS[id]].join(' ')),
+    );
   }, [current, defaultCurrency, t]);
 
   return (

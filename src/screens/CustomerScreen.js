@@ -4,6 +4,7 @@ import DeleteButton from '../components/buttons/DeleteButton';
 import Section from '../components/common/Section';
 import CustomerOrders from '../components/customers/CustomerOrders';
 import FormPage from '../components/forms/FormPage';
+import NameField from '../components/forms/NameField';
 import NotesField from '../components/forms/NotesField';
 import SaveFooter from '../components/forms/SaveFooter';
 import TextField from '../components/forms/TextField';
@@ -13,7 +14,7 @@ import useForm from '../hooks/useForm';
 import useOpen from '../hooks/useOpen';
 import useOpeningRecord from '../hooks/useOpeningRecord';
 import {putCustomer, removeCustomer} from '../store/commands/customers';
-import {selectOrdersOfCustomer} from '../store/selectors';
+import {selectCustomers, selectOrdersOfCustomer} from '../store/selectors';
 
 const CustomerScreen = () => {
   const {t} = useTranslation();
@@ -34,10 +35,10 @@ const CustomerScreen = () => {
   return (
     <FormPage footer={<SaveFooter onSave={save} />}>
       <Section>
-        <TextField
-          {...form.field('name')}
-          label={t('field.name')}
-          autoFocus={!record.name}
+        <NameField
+          form={form}
+          selectPeers={selectCustomers}
+          id={record.id}
           autoCapitalize="words"
         />
         <TextField

@@ -52,7 +52,7 @@ const IngredientScreen = ({route}) => {
         </>
       }>
       {wantsDensity ? density : null}
-      <PackFields form={form} />
+      <PackFields form={form} id={record.id} />
       {wantsDensity ? null : density}
       {isNew || wantsDensity ? null : (
         <IngredientUses form={form} ingredient={record} />

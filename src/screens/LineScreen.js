@@ -17,6 +17,7 @@ import {RECORDS} from '../domain/rules/recordRules';
 import {familiesFor} from '../domain/units/convert';
 import useFormat from '../hooks/useFormat';
 import useLineDraft from '../hooks/useLineDraft';
+import usePrompts from '../hooks/usePrompts';
 import useRecord from '../hooks/useRecord';
 import useVisit from '../hooks/useVisit';
 import {rememberUnit} from '../store/commands/ingredients';
@@ -34,6 +35,7 @@ const LineScreen = ({route}) => {
   const dispatch = useDispatch();
   const format = useFormat();
   const visit = useVisit();
+  const {confirm} = usePrompts();
   const scale = exact(scaleText);
   const {form, line, amount, setPriced, restate, swapTo} = useLineDraft(
     opening,
@@ -48,6 +50,15 @@ const LineScreen = ({route}) => {
     const id = await visit(ROUTES.ingredients);
     if (id) swapTo(id);
   };
+
+  const remove = form.action(async () => {
+    const question = {
+      title: t('line.removeTitle', {name: line.ingredientName}),
+      isGrave: true,
+      confirm: t('common.remove'),
+    };
+    if (await confirm(question)) form.close({isRemoved: true});
+  });
 
   const finish = wantsAnother =>
     form.onSave(() => {
@@ -80,7 +91,7 @@ const LineScreen = ({route}) => {
               <ActionButton
                 tone="error"
                 label={t('common.remove')}
-                onPress={() => form.close({isRemoved: true})}
+                onPress={remove}
                 testID="form-delete"
               />
             )}
@@ -116,7 +127,12 @@ const LineScreen = ({route}) => {
           label={t('field.unit')}
           families={familiesFor(line.basis ?? {packUnit: line.unit})}
         />
-        <LineWarning line={line} currency={currency} onChange={setPriced} />
+        <LineWarning
+          line={line}
+          currency={currency}
+          onChange={setPriced}
+          onSwap={chooseIngredient}
+        />
       </Section>
       {amount ? (
         <Equivalents

@@ -6,7 +6,7 @@ import {blankOrder} from '../domain/orders/orderRecord';
 import {selectSettings} from '../store/selectors';
 
 const OrderScreen = ({route}) => {
-  const {id, resizedFrom} = route.params ?? {};
+  const {id} = route.params ?? {};
   const settings = useSelector(selectSettings);
   const [blank] = useState(() => ({
     order: blankOrder(settings),
@@ -15,9 +15,7 @@ const OrderScreen = ({route}) => {
   }));
 
   return id ? (
-    <WithOrder id={id}>
-      {whole => <OrderEditor base={whole} resizedFrom={resizedFrom} />}
-    </WithOrder>
+    <WithOrder id={id}>{whole => <OrderEditor base={whole} />}</WithOrder>
   ) : (
     <OrderEditor isNew base={blank} />
   );

@@ -4,6 +4,8 @@ import OrderRow from '../components/orders/OrderRow';
 import useReply from '../hooks/useReply';
 import {selectPastOrderSearch} from '../store/searchSelectors';
 
+const PastOrderRow = props => <OrderRow showsCake {...props} />;
+
 const PastOrdersScreen = () => {
   const search = useSelector(selectPastOrderSearch);
   const reply = useReply();
@@ -11,7 +13,7 @@ const PastOrdersScreen = () => {
     <SearchableList
       name="orders"
       search={search}
-      Row={OrderRow}
+      Row={PastOrderRow}
       onPress={({id}) => reply(id)}
     />
   );

@@ -6,10 +6,10 @@ import Columns from '../components/common/Columns';
 import RoundingRow from '../components/common/RoundingRow';
 import Section from '../components/common/Section';
 import FormPage from '../components/forms/FormPage';
+import NameField from '../components/forms/NameField';
 import NotesField from '../components/forms/NotesField';
 import NumberField from '../components/forms/NumberField';
 import SaveFooter from '../components/forms/SaveFooter';
-import TextField from '../components/forms/TextField';
 import RecipeLines from '../components/recipes/RecipeLines';
 import RecipeTotals from '../components/recipes/RecipeTotals';
 import {countExcluded} from '../domain/costing/describeLine';
@@ -22,7 +22,11 @@ import useForm from '../hooks/useForm';
 import useFormat from '../hooks/useFormat';
 import useOpeningRecord from '../hooks/useOpeningRecord';
 import {putRecipe, removeRecipe} from '../store/commands/recipes';
-import {selectIngredientsById, selectRecipeLines} from '../store/selectors';
+import {
+  selectIngredientsById,
+  selectRecipeLines,
+  selectRecipes,
+} from '../store/selectors';
 
 const NO_VIEW = {viewServings: ''};
 
@@ -81,10 +85,10 @@ const RecipeScreen = () => {
         </>
       }>
       <Section>
-        <TextField
-          {...form.field('name')}
-          label={t('field.name')}
-          autoFocus={!record.name}
+        <NameField
+          form={form}
+          selectPeers={selectRecipes}
+          id={record.id}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={focusServings}

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import AppHeader from '../components/app/AppHeader';
 import {ROUTES} from '../constants/routes';
 import {theme} from '../constants/theme';
+import usePrompts from '../hooks/usePrompts';
 import CurrencyScreen from '../screens/CurrencyScreen';
 import CustomerScreen from '../screens/CustomerScreen';
 import CustomersScreen from '../screens/CustomersScreen';
@@ -58,8 +59,9 @@ const titleKeys = ({name, params}) =>
 
 const AppNavigator = () => {
   const {t} = useTranslation();
+  const {shield} = usePrompts();
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={NAVIGATION_THEME} onStateChange={shield}>
       <Navigator
         screenOptions={({route}) => ({
           title: t(titleKeys(route)),

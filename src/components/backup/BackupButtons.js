@@ -5,8 +5,6 @@ import useBackup from '../../hooks/useBackup';
 import ActionButton from '../buttons/ActionButton';
 import AppText from '../common/AppText';
 
-// Progress shows in place and not in a dialog, because iOS cannot present its
-// file picker while a dialog is closing.
 const BackupButtons = ({canRestore}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();

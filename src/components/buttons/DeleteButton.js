@@ -14,6 +14,7 @@ const DeleteButton = ({form, name, text, rows, command, label}) => {
       title: t('common.deleteTitle', {name}),
       text,
       rows,
+      isGrave: true,
       confirm: t('common.delete'),
     };
     if (!(await confirm(question))) return;

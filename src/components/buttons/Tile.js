@@ -36,8 +36,10 @@ const Tile = ({icon, label, isOutlined, onPress, ...props}) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexBasis: 0,
     paddingVertical: 10,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
+    justifyContent: 'center',
     borderWidth: 1,
     borderRadius: 16,
   },

@@ -23,6 +23,7 @@ const Catalogue = ({selectSearch, editRoute, ...list}) => {
     <SearchableList
       {...list}
       search={search}
+      isPicker={isPicker}
       onPress={({id}) => (isPicker ? reply(id) : open(editRoute, {id}))}
       onAdd={add}
     />

@@ -50,7 +50,12 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderBottomWidth: 1,
   },
-  inset: {paddingHorizontal: 0, paddingVertical: 8},
+  inset: {
+    paddingHorizontal: 0,
+    paddingVertical: 8,
+    borderBottomWidth: 0,
+    borderTopWidth: 1,
+  },
   body: {gap: 3},
   top: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
   title: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},

@@ -5,7 +5,13 @@ import {TAP_SIZE} from '../../constants/theme';
 import GlyphButton from '../buttons/GlyphButton';
 import Glyph from './Glyph';
 
-const SearchBox = ({label, value, onChange, testID = 'list-search'}) => {
+const SearchBox = ({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  testID = 'list-search',
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
@@ -17,6 +23,7 @@ const SearchBox = ({label, value, onChange, testID = 'list-search'}) => {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

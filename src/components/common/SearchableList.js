@@ -7,9 +7,20 @@ import Page from './Page';
 import RecordList from './RecordList';
 import SearchBox from './SearchBox';
 
+// A picker with more rows than this opens ready for typing.
+const ROWS_IN_VIEW = 8;
+
 // A search bar, a list and, with `onAdd`, a pinned button. `name` is the list's
 // key under "list" in the locale file.
-const SearchableList = ({name, icon, search, Row, onPress, onAdd}) => {
+const SearchableList = ({
+  name,
+  icon,
+  search,
+  Row,
+  isPicker,
+  onPress,
+  onAdd,
+}) => {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
@@ -38,13 +49,14 @@ const SearchableList = ({name, icon, search, Row, onPress, onAdd}) => {
         label={t(`list.${name}.search`)}
         value={typed}
         onChange={setTyped}
+        autoFocus={isPicker && records.length > ROWS_IN_VIEW}
       />
       <RecordList
         query={query}
         data={records}
         renderItem={({item}) => <Row record={item} onPress={onPress} />}
         ListEmptyComponent={
-          query ? (
+          records.length ? null : query ? (
             <EmptyNote title={t('search.none', {query})} />
           ) : (
             <EmptyNote

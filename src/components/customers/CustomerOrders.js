@@ -19,7 +19,13 @@ const CustomerOrders = ({orders, onOpen, onOrderAgain}) => {
       <View>
         {orders.slice(0, shown).map(order => (
           <View key={order.id}>
-            <OrderRow isInset record={order} now={now} onPress={onOpen} />
+            <OrderRow
+              isInset
+              showsCake
+              record={order}
+              now={now}
+              onPress={onOpen}
+            />
             <LinkButton
               icon="repeat"
               label={t('customer.orderAgain')}

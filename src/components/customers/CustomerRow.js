@@ -3,7 +3,7 @@ import ListRow from '../common/ListRow';
 const CustomerRow = ({record, onPress}) => (
   <ListRow
     title={record.name}
-    detail={record.contact}
+    detail={record.contact || record.notes}
     onPress={() => onPress(record)}
     testID="customer-row"
   />

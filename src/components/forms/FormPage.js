@@ -26,6 +26,7 @@ const FormPage = ({children, footer}) => {
           scroller.current?.scrollTo({y: Math.max(top, 0), animated: false});
       });
     return {
+      show,
       showFocused: () => show(view.focused),
       focus: anchor => {
         view.focused = anchor;

@@ -12,7 +12,7 @@ const NumberField = ({isWhole, extras, ...field}) => {
     <TextField
       keyboardType={isWhole ? 'number-pad' : 'decimal-pad'}
       autoCorrect={false}
-      selectTextOnFocus
+
       {...field}
       extras={
         readings ? (

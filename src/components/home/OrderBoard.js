@@ -40,7 +40,12 @@ const OrderBoard = () => {
         data={orders}
         extraData={now}
         renderItem={({item}) => (
-          <OrderRow record={item} now={now} onPress={openOrder} />
+          <OrderRow
+            record={item}
+            now={now}
+            showsCake={filter === 'past'}
+            onPress={openOrder}
+          />
         )}
         contentContainerStyle={styles.clearOfButton}
         ListHeaderComponent={

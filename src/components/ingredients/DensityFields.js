@@ -28,7 +28,8 @@ const DensityFields = ({form}) => {
     'scoopGrams',
     grams && format.field(densityFromWeight(exact(grams), scoop)),
   );
-  const presets = presetsFor(form.values.name);
+  const name = form.values.name.trim();
+  const presets = presetsFor(name);
   const weighs = (unit, weight) =>
     t('density.weighs', {
       unit: format.unitName(unit),
@@ -36,13 +37,16 @@ const DensityFields = ({form}) => {
     });
 
   return (
-    <Section title={t('density.title')}>
+    <Section title={name ? t('density.titleFor', {name}) : t('density.title')}>
       <AppText kind="detail">{t('density.why')}</AppText>
       {presets.length ? (
         <Cluster>
           {presets.map(preset => (
             <ChipButton
               key={preset.id}
+              isChosen={
+                density === densityFromWeight(exact(preset.grams), preset.per)
+              }
               label={`${t(`preset.${preset.id}`)}: ${weighs(preset.per, preset.grams)}`}
               onPress={() => {
                 setScoop(preset.per);
@@ -62,7 +66,11 @@ const DensityFields = ({form}) => {
           value: unit,
           label: t('density.oneScoop', {unit: format.unitName(unit)}),
         }))}
-        onChange={(_, unit) => setScoop(unit)}
+        onChange={(_, unit) => {
+          // The density stays, and the hint restates it for the new scoop.
+          densityField.onChange(densityField.name, densityField.value);
+          setScoop(unit);
+        }}
       />
       <NumberField
         {...form.field('scoopGrams')}

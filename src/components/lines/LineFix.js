@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
 import {exclusionOf, pricedFrom} from '../../domain/costing/lineCost';
 import useVisit from '../../hooks/useVisit';
@@ -7,20 +7,33 @@ import {selectIngredientsById} from '../../store/selectors';
 import LinkButton from '../buttons/LinkButton';
 
 // The one step that brings an excluded line nearest to counting, if any.
-const LineFix = ({line, currency = line.costCurrency, onChange, onEdit}) => {
+const LineFix = ({
+  line,
+  currency = line.costCurrency,
+  onChange,
+  onSwap,
+  onEdit,
+}) => {
   const {t} = useTranslation();
+  const store = useStore();
   const visit = useVisit();
   const ingredient = useSelector(selectIngredientsById).get(line.ingredientId);
   if (!exclusionOf(line, currency)) return null;
 
+  const swapAndEdit = async () => {
+    const id = await visit(ROUTES.ingredients);
+    if (id)
+      onEdit(pricedFrom(line, selectIngredientsById(store.getState()).get(id)));
+  };
+  const swap = onSwap ?? swapAndEdit;
   const today = ingredient && pricedFrom(line, ingredient);
   const fixes = {
-    link: onEdit,
+    link: swap,
     reprice: () => onChange(today),
     needsDensity: () =>
       visit(ROUTES.ingredient, {id: ingredient.id, wantsDensity: true}),
-    otherCurrency: onEdit,
-    otherFamily: onEdit,
+    otherCurrency: swap,
+    otherFamily: onEdit && (() => onEdit(line)),
   };
   const fix = today ? (exclusionOf(today, currency) ?? 'reprice') : 'link';
 

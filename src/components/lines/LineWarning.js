@@ -6,7 +6,12 @@ import Notice from '../common/Notice';
 import LineFix from './LineFix';
 
 // Why the line being typed would be left out, and the way to mend that.
-const LineWarning = ({line, currency = line.costCurrency, onChange}) => {
+const LineWarning = ({
+  line,
+  currency = line.costCurrency,
+  onChange,
+  onSwap,
+}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const exclusion = exclusionOf(line, currency);
@@ -15,7 +20,12 @@ const LineWarning = ({line, currency = line.costCurrency, onChange}) => {
       <Notice
         text={exclusionText(line, exclusion, format, t)}
         testID="line-warning">
-        <LineFix line={line} currency={currency} onChange={onChange} />
+        <LineFix
+          line={line}
+          currency={currency}
+          onChange={onChange}
+          onSwap={onSwap}
+        />
       </Notice>
     )
   );

@@ -1,10 +1,13 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import useLineEditor from '../../hooks/useLineEditor';
 import useLineSettings from '../../hooks/useLineSettings';
 import useOrderDraft from '../../hooks/useOrderDraft';
 import useOrderSave from '../../hooks/useOrderSave';
 import usePrompts from '../../hooks/usePrompts';
 import useRecipeSnapshots from '../../hooks/useRecipeSnapshots';
+import {selectOpenPriceChoice} from '../../store/selectors';
 import Section from '../common/Section';
 import FormPage from '../forms/FormPage';
 import NotesField from '../forms/NotesField';
@@ -21,12 +24,15 @@ import OrderBasics from './OrderBasics';
 import OrderHead from './OrderHead';
 import OrderRecipes from './OrderRecipes';
 
-// `resizedFrom` is the size of the order that this one was just reused from.
-const OrderEditor = ({base, isNew, resizedFrom}) => {
+const OrderEditor = ({base, isNew}) => {
   const {t} = useTranslation();
   const {toast} = usePrompts();
-  const draft = useOrderDraft(base, resizedFrom);
-  const {form} = draft;
+  const draft = useOrderDraft(base);
+  const {form, order, figures, cautions, cake, unreadable} = draft;
+  const [timesAsked, setTimesAsked] = useState(0);
+  const comparison = useSelector(
+    state => order && selectOpenPriceChoice(state, order, cake.lines),
+  );
   const save = useOrderSave(draft, isNew);
   const snapshots = useRecipeSnapshots(draft);
   const editor = useLineEditor(draft.changeLines);
@@ -39,12 +45,29 @@ const OrderEditor = ({base, isNew, resizedFrom}) => {
   });
 
   return (
-    <FormPage footer={<PriceBar draft={draft} onSave={saveAndClose} />}>
-      {isNew ? null : <OrderHead draft={draft} save={save} />}
+    <FormPage
+      footer={
+        <PriceBar
+          order={order}
+          figures={figures}
+          cautions={comparison ? [...cautions, {name: 'oldPrices'}] : cautions}
+          reason={
+            cake.parts.length && unreadable
+              ? t('order.needsField', {field: t(`field.${unreadable}`)})
+              : t('order.needsRecipe')
+          }
+          label={t('common.save')}
+          onShowCautions={
+            cautions.length ? () => setTimesAsked(timesAsked + 1) : null
+          }
+          onSave={saveAndClose}
+        />
+      }>
+      {isNew ? null : (
+        <OrderHead draft={draft} comparison={comparison} save={save} />
+      )}
       <OrderBasics draft={draft} snapshots={snapshots} isNew={isNew}>
-        {isNew && !draft.cake.parts.length ? (
-          <FromPastButton form={form} />
-        ) : null}
+        {isNew && !cake.parts.length ? <FromPastButton form={form} /> : null}
       </OrderBasics>
       <OrderRecipes
         draft={draft}
@@ -58,6 +81,7 @@ const OrderEditor = ({base, isNew, resizedFrom}) => {
       <CostPanel draft={draft}>
         <PriceWarnings
           draft={draft}
+          timesAsked={timesAsked}
           onEditLine={line => editor.edit(line, settings[line.part])}
         />
       </CostPanel>

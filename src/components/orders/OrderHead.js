@@ -3,7 +3,9 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ROUTES} from '../../constants/routes';
+import useFormat from '../../hooks/useFormat';
 import useOpen from '../../hooks/useOpen';
+import usePriceChoice from '../../hooks/usePriceChoice';
 import useRecord from '../../hooks/useRecord';
 import LinkButton from '../buttons/LinkButton';
 import Tile from '../buttons/Tile';
@@ -14,7 +16,7 @@ import OpenPriceChoice from '../reuse/OpenPriceChoice';
 import StageCard from './StageCard';
 
 // What a saved order shows above its form: its stage and where it leads.
-const OrderHead = ({draft: {base, form, tally}, save}) => {
+const OrderHead = ({draft: {base, form, tally}, comparison, save}) => {
   const {t} = useTranslation();
   const open = useOpen();
   const navigation = useNavigation();
@@ -23,8 +25,17 @@ const OrderHead = ({draft: {base, form, tally}, save}) => {
     navigation.setOptions({title: order.title});
   }, [navigation, order.title]);
   const source = useRecord('orders', order.reusedFromId);
+  const sourceCustomer = useRecord('customers', source?.customerId);
+  const format = useFormat();
+  const {settlePrices} = usePriceChoice();
   const afterSaving = next => form.action(async () => (await save()) && next());
   const goTo = (route, id = order.id) => afterSaving(() => open(route, {id}));
+
+  // The sheet prints the price, so that has to be settled first.
+  const showSheet = afterSaving(
+    async () =>
+      (await settlePrices(order.id)) && open(ROUTES.sheet, {id: order.id}),
+  );
 
   return (
     <Section>
@@ -44,27 +55,33 @@ const OrderHead = ({draft: {base, form, tally}, save}) => {
           isOutlined
           icon="file-pdf-box"
           label={t('order.sharePdf')}
-          onPress={goTo(ROUTES.sheet)}
+          onPress={showSheet}
           testID="order-pdf"
         />
         <Tile
           isOutlined
           icon="repeat"
           label={t('order.reuse')}
-          aria-label={t('title.reuse')}
+
           onPress={goTo(ROUTES.reuse)}
           testID="order-reuse"
         />
       </Cluster>
-      <OpenPriceChoice
-        order={order}
-        lines={base.lines}
-        afterSaving={afterSaving}
-      />
+      {comparison ? (
+        <OpenPriceChoice
+          order={order}
+          comparison={comparison}
+          afterSaving={afterSaving}
+        />
+      ) : null}
       {source ? (
         <LinkButton
           icon="history"
-          label={t('order.reusedFrom', {title: source.title})}
+          label={t('order.reusedFrom', {
+            title: source.title,
+            customer: sourceCustomer.name,
+            day: format.day(source.dueAt.slice(0, 10)),
+          })}
           onPress={goTo(ROUTES.order, source.id)}
           testID="order-source"
         />

@@ -2,7 +2,8 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {exact, isNegative, isZero} from '../../domain/numbers/exact';
+import {STORED_ZERO} from '../../domain/numbers/exact';
+import {isFinished} from '../../domain/orders/stages';
 import {isOverdue} from '../../domain/orders/standing';
 import useFormat from '../../hooks/useFormat';
 import {selectCustomersById} from '../../store/selectors';
@@ -12,13 +13,15 @@ import ListRow from '../common/ListRow';
 import StagePill from './StagePill';
 
 const standingOf = ({stage, remembered}) => {
-  if (stage === 'cancelled') return ['kept', exact(remembered.paid)];
-  const balance = exact(remembered.balance);
-  if (isNegative(balance)) return ['overpaid', balance.neg()];
-  return isZero(balance) ? ['settled', balance] : ['balance', balance];
+  if (stage === 'cancelled') return ['kept', remembered.paid];
+  return [
+    remembered.balance === STORED_ZERO ? 'settled' : 'balance',
+    remembered.balance,
+  ];
 };
 
-const OrderRow = ({record, now, isInset, onPress}) => {
+// `showsCake` adds what was made and charged, for choosing among past orders.
+const OrderRow = ({record, now, isInset, showsCake, onPress}) => {
   const {t} = useTranslation();
   const format = useFormat();
   const customer = useSelector(state =>
@@ -29,16 +32,28 @@ const OrderRow = ({record, now, isInset, onPress}) => {
   const warnings = [
     now && isOverdue(record, now) && t('home.overdue'),
     count > 0 && t('cost.excluded', {count}),
+    record.remembered.isBelowCost &&
+      !isFinished(record.stage) &&
+      t('cautionInBrief.below'),
   ];
 
   return (
     <ListRow
       title={record.title}
-      amount={format.money(amount, record.currency)}
+      amount={format.balance(amount, record.currency)}
       detail={`${customer?.name} · ${format.dueAt(record.dueAt)}`}
       isInset={isInset}
       onPress={() => onPress(record)}
       testID="order-row">
+      {showsCake ? (
+        <AppText kind="detail" numberOfLines={2}>
+          {[
+            format.money(record.remembered.price, record.currency),
+            format.servings(record.servings),
+            ...record.parts.map(part => part.name),
+          ].join(' · ')}
+        </AppText>
+      ) : null}
       <Cluster>
         <StagePill stage={record.stage} />
         {warnings.filter(Boolean).map(text => (

@@ -1,10 +1,8 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {linesOfPart} from '../../domain/orders/snapshots';
 import useFormat from '../../hooks/useFormat';
-import {selectIngredientsById} from '../../store/selectors';
 import LinkButton from '../buttons/LinkButton';
 import AppText from '../common/AppText';
 import Cluster from '../common/Cluster';
@@ -18,16 +16,15 @@ import PartLines from './PartLines';
 const PartCard = ({draft, at, setting, editor, snapshots}) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const ingredients = useSelector(selectIngredientsById);
+  const [isSizing, setIsSizing] = useState(false);
   const [isOpen, setIsOpen] = useState(false);
   const {form, cake, figures, currency} = draft;
   const part = cake.parts[at];
   const lines = useMemo(() => linesOfPart(cake.lines, at), [cake.lines, at]);
   const isOneOfMany = cake.parts.length > 1;
   const ownServings = form.field(`ownServings.${at}`);
-  const orphans = lines.filter(
-    line => line.basis && !ingredients.has(line.ingredientId),
-  ).length;
+  const count = draft.excluded.filter(line => line.part === at).length;
+  const hasOwnSize = isSizing || Boolean(ownServings.value || part.servings);
 
   return (
     <View testID="order-part">
@@ -47,9 +44,9 @@ const PartCard = ({draft, at, setting, editor, snapshots}) => {
           ...(isOpen ? [] : lines.map(line => line.ingredientName)),
         ].join(' · ')}
       </AppText>
-      {orphans ? (
-        <AppText kind="detail" tone="link">
-          {t('part.orphans', {count: orphans})}
+      {count ? (
+        <AppText kind="detail" tone="error">
+          {t('cost.excluded', {count})}
         </AppText>
       ) : null}
       <RecipeUpdate
@@ -58,17 +55,30 @@ const PartCard = ({draft, at, setting, editor, snapshots}) => {
         servings={setting.servings}
         onTake={() => snapshots.replace(at, part.recipeId)}
       />
-      <LinkButton
-        icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        label={isOpen ? t('part.hide') : t('part.show', {count: lines.length})}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        testID="part-toggle"
-      />
-      {isOneOfMany || ownServings.value || part.servings ? (
+      <Cluster>
+        <LinkButton
+          icon={isOpen ? 'chevron-up' : 'chevron-down'}
+          label={
+            isOpen ? t('part.hide') : t('part.show', {count: lines.length})
+          }
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          testID="part-toggle"
+        />
+        {isOneOfMany && !hasOwnSize ? (
+          <LinkButton
+            icon="resize"
+            label={t('part.ownSize')}
+            onPress={() => setIsSizing(true)}
+            testID="part-own-size"
+          />
+        ) : null}
+      </Cluster>
+      {hasOwnSize ? (
         <NumberField
           {...ownServings}
           value={ownServings.value ?? ''}
+          autoFocus={isSizing}
           label={t('field.ownServings')}
           hint={t('part.followsOrder')}
         />

@@ -1,13 +1,14 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {priceOrder} from '../../domain/costing/orderPrice';
+import {upsert} from '../../domain/collections';
+import {priceOrder, tallyPayments} from '../../domain/costing/orderPrice';
 import {dayOf} from '../../domain/dates';
 import {paymentSchema} from '../../domain/forms/recordForms';
 import {newId} from '../../domain/newId';
-import {exact} from '../../domain/numbers/exact';
 import {priceToHold} from '../../domain/orders/heldPrice';
 import {PAYMENT_KINDS} from '../../domain/rules/recordRules';
+import useCautions from '../../hooks/useCautions';
 import useForm from '../../hooks/useForm';
 import useFormat from '../../hooks/useFormat';
 import usePrompts from '../../hooks/usePrompts';
@@ -23,6 +24,7 @@ import NotesField from '../forms/NotesField';
 import NumberField from '../forms/NumberField';
 import SaveFooter from '../forms/SaveFooter';
 import TickBox from '../forms/TickBox';
+import Cautions from '../pricing/Cautions';
 
 const firstKindFor = ({stage}, payments) => {
   if (!payments.length) return 'deposit';
@@ -48,7 +50,7 @@ const PaymentEditor = ({whole, paymentId}) => {
       ),
     [order, lines, payments, saved],
   );
-  const count = figures.excluded.length;
+  const cautions = useCautions()({order, lines}, figures);
 
   const [initialValues] = useState(() => ({
     id: newId(),
@@ -59,7 +61,7 @@ const PaymentEditor = ({whole, paymentId}) => {
     ...saved,
     amount: format.moneyField(saved?.amount ?? null, currency),
     currency,
-    holdsPrice: count === 0,
+    holdsPrice: !figures.excluded.length,
   }));
   const form = useForm(initialValues, paymentSchema);
   const isRefund = form.values.kind === 'refund';
@@ -71,19 +73,25 @@ const PaymentEditor = ({whole, paymentId}) => {
   const money = value => format.money(value, currency);
   const inFull = isRefund ? figures.paid : figures.balance;
 
-  const acceptsRefund = amount =>
-    exact(amount).lte(figures.paid) ||
-    confirm({
-      title: t('payment.largeRefundTitle'),
-      text: t('payment.largeRefundText', {
-        refund: money(amount),
-        paid: money(figures.paid),
-      }),
-      confirm: t('payment.largeRefundConfirm'),
-    });
+  // Refunds can also come to exceed receipts when a receipt is made smaller.
+  const acceptsTally = payment => {
+    const {received, refunded, paid} = tallyPayments(upsert(payments, payment));
+    return (
+      paid.gte(0) ||
+      paid.gte(tallyPayments(payments).paid) ||
+      confirm({
+        title: t('payment.largeRefundTitle'),
+        text: t('payment.largeRefundText', {
+          refunded: money(refunded),
+          received: money(received),
+        }),
+        confirm: t('payment.largeRefundConfirm'),
+      })
+    );
+  };
 
   const save = form.onSave(async payment => {
-    if (isRefund && !(await acceptsRefund(payment.amount))) return;
+    if (!(await acceptsTally(payment))) return;
     await dispatch(
       putPayment(payment, {holdsPrice: offersHold && payment.holdsPrice}),
     );
@@ -125,12 +133,13 @@ const PaymentEditor = ({whole, paymentId}) => {
             label={t('hold.tick', {
               price: money(priceToHold(figures, currency)),
             })}
-            detail={count ? t('hold.excluded', {count}) : t('hold.text')}
+            detail={t('hold.text')}
             isTicked={form.values.holdsPrice}
             onChange={isTicked => form.set('holdsPrice', isTicked)}
             testID="field-holdsPrice"
           />
         ) : null}
+        {offersHold ? <Cautions cautions={cautions} /> : null}
         <DateTimeControl {...form.field('date')} label={t('field.date')} />
         <NotesField {...form.field('note')} />
       </Section>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
 import {ascendingBy} from '../../domain/collections';
 import {priceOrder, tallyPayments} from '../../domain/costing/orderPrice';
@@ -7,7 +6,6 @@ import useAction from '../../hooks/useAction';
 import useFormat from '../../hooks/useFormat';
 import useOpen from '../../hooks/useOpen';
 import usePriceChoice from '../../hooks/usePriceChoice';
-import {choosePrices} from '../../store/commands/orders';
 import ActionButton from '../buttons/ActionButton';
 import EmptyNote from '../common/EmptyNote';
 import FigureRow from '../common/FigureRow';
@@ -22,11 +20,10 @@ import PaymentTally from './PaymentTally';
 
 const PaymentLedger = ({whole}) => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const format = useFormat();
   const open = useOpen();
   const action = useAction();
-  const askPriceChoice = usePriceChoice();
+  const {settlePrices} = usePriceChoice();
   const {order, lines, payments} = whole;
   const {currency} = order;
   const {price, paid, balance} = priceOrder(order, lines, payments);
@@ -34,10 +31,8 @@ const PaymentLedger = ({whole}) => {
 
   // The first payment offers to hold the price, so that has to be settled first.
   const add = action(async () => {
-    const choice = payments.length ? undefined : await askPriceChoice(whole);
-    if (choice === null) return;
-    if (choice) await dispatch(choosePrices(order.id, choice));
-    open(ROUTES.payment, {orderId: order.id});
+    if (payments.length || (await settlePrices(order.id)))
+      open(ROUTES.payment, {orderId: order.id});
   });
 
   return (

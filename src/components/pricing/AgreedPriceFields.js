@@ -6,6 +6,7 @@ import {neatPricesAbove, payable} from '../../domain/numbers/money';
 import useFormat from '../../hooks/useFormat';
 import useLinkedField from '../../hooks/useLinkedField';
 import ChipButton from '../buttons/ChipButton';
+import LinkButton from '../buttons/LinkButton';
 import AppText from '../common/AppText';
 import Cluster from '../common/Cluster';
 import Columns from '../common/Columns';
@@ -57,14 +58,15 @@ const AgreedPriceFields = ({draft: {form, figures, currency}}) => {
             testID="price-neat"
           />
         ))}
-        {isPerServing ? null : (
-          <ChipButton
-            label={t('order.perServing')}
-            onPress={() => setIsPerServing(true)}
-            testID="price-per-serving"
-          />
-        )}
       </Cluster>
+      {isPerServing ? null : (
+        <LinkButton
+          icon="account-multiple-outline"
+          label={t('order.perServing')}
+          onPress={() => setIsPerServing(true)}
+          testID="price-per-serving"
+        />
+      )}
     </>
   );
 };

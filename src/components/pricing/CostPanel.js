@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import useFormat from '../../hooks/useFormat';
+import AppText from '../common/AppText';
 import FigureRow from '../common/FigureRow';
-import Notice from '../common/Notice';
 import RoundingRow from '../common/RoundingRow';
 import Section from '../common/Section';
 import AgreedPriceFields from './AgreedPriceFields';
 
 const COSTS = ['ingredients', 'labour', 'decoration', 'overhead'];
 
-// `children` are the warnings, which stand right below the suggested price.
+// `children` are the warnings, which stand right below the agreed price.
 const CostPanel = ({draft, children}) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {figures, cautions, currency} = draft;
+  const {base, figures, currency} = draft;
 
   const row = (name, isStrong, show = format.money) => (
     <FigureRow
@@ -38,17 +38,8 @@ const CostPanel = ({draft, children}) => {
       <Divider />
       {row('subtotal', true)}
       {row('suggested', true)}
-      {children}
       <AgreedPriceFields draft={draft} />
-      {cautions.isBelowCost ? (
-        <Notice
-          isGrave
-          text={t('caution.belowCost', {
-            loss: format.money(figures.profit.neg(), currency),
-          })}
-          testID="cost-below"
-        />
-      ) : null}
+      {children}
       {row('paid')}
       {figures ? (
         <RoundingRow
@@ -58,6 +49,9 @@ const CostPanel = ({draft, children}) => {
         />
       ) : null}
       {row('balance', true, format.balance)}
+      {base.order.stage === 'cancelled' ? (
+        <AppText kind="detail">{t('order.cancelledBalance')}</AppText>
+      ) : null}
     </Section>
   );
 };

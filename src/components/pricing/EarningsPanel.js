@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider, useTheme} from 'react-native-paper';
-import {earningsOf, sharesOf} from '../../domain/costing/earnings';
+import {earningsOf, isBelowCost, sharesOf} from '../../domain/costing/earnings';
 import useFormat from '../../hooks/useFormat';
 import AppText from '../common/AppText';
 import Cluster from '../common/Cluster';
@@ -54,7 +54,7 @@ const EarningsPanel = ({draft: {order, figures, currency}}) => {
       </Cluster>
       {row('profit', figures.profit, money, {
         isStrong: true,
-        tone: earnings.isBelowCost ? 'error' : 'good',
+        tone: isBelowCost(figures, currency) ? 'error' : 'good',
       })}
       <RoundingRow
         rows={[figures.subtotal, figures.profit]}

@@ -16,22 +16,17 @@ const ItemList = ({form, list, amount, amountLabel, total}) => {
   const items = form.values[list];
   const suggestions = t(`items.${list}.suggestions`, {returnObjects: true});
 
-  // The first item takes over the total, and the last one hands it back.
+  // The first item takes over a total that was already typed, without naming it.
   const add = label => {
-    form.set(list, [...items, {label, [amount]: form.values[total]}]);
+    const typed = form.values[total];
+    form.set(list, [...items, {label: typed ? '' : label, [amount]: typed}]);
     form.set(total, '');
   };
-  const fold = () => {
-    form.set(total, items[0][amount]);
-    form.set(list, []);
-  };
   const remove = at =>
-    items.length === 1
-      ? fold()
-      : form.set(
-          list,
-          items.filter((_, index) => index !== at),
-        );
+    form.set(
+      list,
+      items.filter((_, index) => index !== at),
+    );
 
   if (!items.length) {
     return (

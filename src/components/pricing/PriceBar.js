@@ -2,41 +2,44 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {GUTTER, PINNED_TEXT_SCALE} from '../../constants/theme';
+import {isUnderSuggestion} from '../../domain/orders/heldPrice';
 import useFormat from '../../hooks/useFormat';
 import ActionButton from '../buttons/ActionButton';
+import GlyphButton from '../buttons/GlyphButton';
 import AppText from '../common/AppText';
 import WarningStrip from '../common/WarningStrip';
 
+// The price used, its cautions in brief, and the form's main button. Without
+// `figures` there is no price, and `reason` says why.
 const PriceBar = ({
-  draft: {order, figures, excluded, cautions, unreadable, cake, currency},
+  order,
+  figures,
+  cautions,
+  reason,
+  label,
+  onShowCautions,
   onSave,
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const format = useFormat();
-  const warnings = [
-    cautions.isBelowCost && t('caution.belowCostShort'),
-    excluded.length > 0 && t('cost.excluded', {count: excluded.length}),
-    cautions.isUnpaid && t('caution.unpaidShort'),
-    cautions.resizedFrom && t('caution.resizedShort'),
-  ].filter(Boolean);
-  const isGrave = cautions.isBelowCost || excluded.length > 0;
+  const money = value => format.money(value, order.currency);
 
   const caption = () => {
-    if (!cake.parts.length) return t('order.needsRecipe');
-    if (unreadable)
-      return t('order.needsField', {field: t(`field.${unreadable}`)});
-    return t(
-      order.agreedPrice === null ? 'cost.suggested' : 'field.agreedPrice',
-    );
+    if (order.agreedPrice === null) return t('cost.suggested');
+    return isUnderSuggestion(order, figures)
+      ? t('order.agreedUnder', {suggested: money(figures.suggested)})
+      : t('field.agreedPrice');
   };
 
   return (
     <>
-      {warnings.length ? (
+      {cautions.length ? (
         <WarningStrip
-          isGrave={isGrave}
-          text={warnings.join(' · ')}
+          isGrave={cautions[0].isGrave}
+          text={cautions
+            .map(({name, count}) => t(`cautionInBrief.${name}`, {count}))
+            .join(' · ')}
           testID="price-warnings"
         />
       ) : null}
@@ -47,21 +50,27 @@ const PriceBar = ({
             tone="text"
             maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             testID="price-caption">
-            {caption()}
+            {figures ? caption() : reason}
           </AppText>
           <AppText
             kind="figure"
             maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             testID="price-used">
-            {figures
-              ? format.money(figures.price, currency)
-              : t('common.noFigure')}
+            {figures ? money(figures.price) : t('common.noFigure')}
           </AppText>
         </View>
+        {onShowCautions ? (
+          <GlyphButton
+            icon="alert-circle-outline"
+            label={t('order.showCautions')}
+            onPress={onShowCautions}
+            testID="price-show-warnings"
+          />
+        ) : null}
         <View style={styles.save}>
           <ActionButton
             isMain
-            label={t('common.save')}
+            label={label}
             onPress={onSave}
             testID="form-save"
           />
@@ -75,12 +84,12 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 4,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
   price: {flex: 1},
-  save: {minWidth: 104},
+  save: {minWidth: 96},
 });
 
 export default PriceBar;

@@ -1,55 +1,41 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {upsert} from '../../domain/collections';
-import {exclusionText} from '../../domain/costing/describeLine';
-import {exclusionOf} from '../../domain/costing/lineCost';
-import useFormat from '../../hooks/useFormat';
-import AppText from '../common/AppText';
-import Notice from '../common/Notice';
-import LineFix from '../lines/LineFix';
+import {StyleSheet, View} from 'react-native';
+import useReveal from '../../hooks/useReveal';
+import LinkButton from '../buttons/LinkButton';
+import Cautions from './Cautions';
+import ExcludedLines from './ExcludedLines';
 
-const PriceWarnings = ({
-  draft: {excluded, cautions, currency, changeLines},
-  onEditLine,
-}) => {
+// Every caution in full, with its fix. Each rise of `timesAsked` scrolls here.
+const PriceWarnings = ({draft, timesAsked, onEditLine}) => {
   const {t} = useTranslation();
-  const format = useFormat();
+  const {anchor, page} = useReveal();
+  const {form, order, cautions} = draft;
+  useEffect(() => {
+    if (timesAsked) page.show(anchor);
+  }, [timesAsked, page, anchor]);
+  if (!cautions.length) return null;
+
+  const fixes = {
+    excluded: <ExcludedLines draft={draft} onEditLine={onEditLine} />,
+    resized: (
+      <LinkButton
+        icon="check"
+        label={t('caution.reviewed')}
+        onPress={() => form.set('reviewedServings', order.servings)}
+        testID="order-reviewed"
+      />
+    ),
+  };
   return (
-    <>
-      {excluded.length ? (
-        <Notice
-          isGrave
-          text={t('caution.excluded', {count: excluded.length})}
-          testID="cost-excluded">
-          {excluded.map(line => (
-            <View key={line.id} testID="excluded-line">
-              <AppText kind="strong">{line.ingredientName}</AppText>
-              <AppText kind="detail" tone="text">
-                {exclusionText(line, exclusionOf(line, currency), format, t)}
-              </AppText>
-              <LineFix
-                line={line}
-                currency={currency}
-                onChange={fixed => changeLines(lines => upsert(lines, fixed))}
-                onEdit={() => onEditLine(line)}
-              />
-            </View>
-          ))}
-        </Notice>
-      ) : null}
-      {cautions.isUnpaid ? (
-        <Notice text={t('caution.unpaid')} testID="cost-unpaid" />
-      ) : null}
-      {cautions.resizedFrom ? (
-        <Notice
-          text={t('caution.resized', {
-            from: format.servings(cautions.resizedFrom),
-          })}
-          testID="cost-resized"
-        />
-      ) : null}
-    </>
+    <View ref={anchor} collapsable={false} style={styles.list}>
+      <Cautions cautions={cautions} fixes={fixes} />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  list: {gap: 8},
+});
 
 export default PriceWarnings;

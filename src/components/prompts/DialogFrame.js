@@ -1,67 +1,52 @@
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, useTheme} from 'react-native-paper';
 import AppText from '../common/AppText';
 
-// Paper's Dialog can outgrow a small screen and leaves the page behind it within
-// a screen reader's reach. This one scrolls, and holds the focus.
+// Paper's Dialog can outgrow a small screen, so this one scrolls. It is no native
+// modal, because iOS cannot present one while the last is closing.
 const DialogFrame = ({title, children, buttons, onDismiss}) => {
+  const {t} = useTranslation();
   const {colors} = useTheme();
-  const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
+      visible
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('common.close')}
+      style={styles.area}
+      contentContainerStyle={[
+        styles.dialog,
+        {backgroundColor: colors.surface},
+      ]}>
       <View
-        style={[
-          styles.backdrop,
-          {
-            backgroundColor: colors.backdrop,
-            paddingTop: top + 24,
-            paddingBottom: bottom + 24,
-          },
-        ]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          style={[styles.dialog, {backgroundColor: colors.surface}]}
-          testID="dialog">
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <AppText kind="heading" role="heading">
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-          {buttons ? <View style={styles.buttons}>{buttons}</View> : null}
-        </View>
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={styles.shrinks}
+        testID="dialog">
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <AppText kind="heading" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>{buttons}</View>
       </View>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: {flex: 1, justifyContent: 'center', paddingHorizontal: 20},
-  dialog: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 380,
-    maxHeight: '100%',
-    borderRadius: 8,
-  },
+  area: {paddingHorizontal: 20, paddingVertical: 24},
+  dialog: {flexShrink: 1, borderRadius: 8},
+  shrinks: {flexShrink: 1},
   content: {padding: 20, gap: 10},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: 8,
     padding: 20,
-    paddingTop: 4,
+    paddingTop: 8,
   },
 });
 

@@ -4,13 +4,17 @@ import ActionButton from '../buttons/ActionButton';
 import AppText from '../common/AppText';
 import FigureRows from '../common/FigureRows';
 import TickBox from '../forms/TickBox';
+import Cautions from '../pricing/Cautions';
 import DialogFrame from './DialogFrame';
 
 // `confirm`, `other` and `cancel` are button labels. A null `cancel` leaves just OK.
+// Where confirming `isGrave`, the safer button is the prominent one.
 const QuestionDialog = ({
   title,
   text,
   rows = [],
+  cautions = [],
+  isGrave,
   tick,
   confirm,
   other,
@@ -23,7 +27,8 @@ const QuestionDialog = ({
   const button = (answer, label) =>
     label ? (
       <ActionButton
-        isMain={answer === 'confirm'}
+        isMain={answer === (isGrave ? (other ? 'other' : 'cancel') : 'confirm')}
+        tone={isGrave && answer === 'confirm' ? 'error' : undefined}
         label={label}
         onPress={() => onAnswer(answer)}
         testID={`dialog-${answer}`}
@@ -43,9 +48,11 @@ const QuestionDialog = ({
       }>
       {text ? <AppText>{text}</AppText> : null}
       <FigureRows rows={rows} />
+      <Cautions cautions={cautions} />
       {tick ? (
         <TickBox
           label={tick.label}
+          detail={tick.detail}
           isTicked={isTicked}
           onChange={next => {
             setIsTicked(next);

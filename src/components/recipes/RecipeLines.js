@@ -20,6 +20,8 @@ const RecipeLines = ({lines, scale, baseServings, changeLines}) => {
   const [isReordering, setIsReordering] = useState(false);
   const setting = {servings: baseServings};
 
+  const edit = line => editor.edit(line, setting);
+
   const mover = ({id, ingredientName: name}, direction, step) => (
     <GlyphButton
       icon={`arrow-${direction}`}
@@ -36,12 +38,12 @@ const RecipeLines = ({lines, scale, baseServings, changeLines}) => {
       )}
       {lines.map(line => {
         const {exactCost, ...texts} = describeLine(line, {scale}, format, t);
-        const edit = () => editor.edit(line, setting);
+
         return (
           <View key={line.id}>
             <View style={styles.line}>
               <View style={styles.row}>
-                <LineRow {...texts} onPress={edit} />
+                <LineRow {...texts} onPress={() => edit(line)} />
               </View>
               {isReordering ? mover(line, 'up', -1) : null}
               {isReordering ? mover(line, 'down', 1) : null}

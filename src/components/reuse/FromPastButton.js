@@ -7,7 +7,7 @@ import useVisit from '../../hooks/useVisit';
 import {countRecords} from '../../store/selectors';
 import LinkButton from '../buttons/LinkButton';
 
-// Turns a new order into a reuse. The customer, date and size that she has
+// Turns a new order into a reuse. The customer, title, date and size that she has
 // already given go along; anything else she typed is asked about first.
 const FromPastButton = ({form}) => {
   const {t} = useTranslation();
@@ -21,7 +21,7 @@ const FromPastButton = ({form}) => {
   const start = async () => {
     const id = await visit(ROUTES.pastOrders);
     if (!id) return;
-    const carried = ['customerId', 'dueAt', 'servings'];
+    const carried = ['customerId', 'title', 'dueAt', 'servings'];
     if (form.changedNames().every(name => carried.includes(name)))
       form.release();
     navigation.replace(ROUTES.reuse, {

@@ -1,19 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {choosePrices} from '../../store/commands/orders';
-import {selectOpenPriceChoice} from '../../store/selectors';
 import ActionButton from '../buttons/ActionButton';
 import PriceComparison from './PriceComparison';
 
 // Stays on a reused order until she chooses which prices it has.
-const OpenPriceChoice = ({order, lines, afterSaving}) => {
+const OpenPriceChoice = ({order, comparison, afterSaving}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const comparison = useSelector(state =>
-    selectOpenPriceChoice(state, order, lines),
-  );
-  if (!comparison) return null;
-
   const choose = choice =>
     afterSaving(() => dispatch(choosePrices(order.id, choice)));
   return (

@@ -4,16 +4,17 @@ import useComparisonRows from '../../hooks/useComparisonRows';
 import FigureRows from '../common/FigureRows';
 import Notice from '../common/Notice';
 
-// Then and now. `children` are the ways to choose between them.
+// Then and now. `children` are the ways to choose, above a list that can be long.
 const PriceComparison = ({comparison, currency, oldPrice, children}) => {
   const {t} = useTranslation();
-  const comparisonRows = useComparisonRows();
+  const rows = useComparisonRows()(comparison, currency, oldPrice);
   return (
     <Notice text={t('compare.changed')} testID="price-comparison">
       <View style={styles.rows} testID="comparison">
-        <FigureRows rows={comparisonRows(comparison, currency, oldPrice)} />
+        <FigureRows rows={rows.filter(row => row.isStrong)} />
+        {children}
+        <FigureRows rows={rows.filter(row => !row.isStrong)} />
       </View>
-      {children}
     </Notice>
   );
 };

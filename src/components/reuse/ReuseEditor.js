@@ -1,151 +1,99 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
-import {priceOrder} from '../../domain/costing/orderPrice';
-import {suggestedDueAt} from '../../domain/dates';
-import {usable} from '../../domain/forms/formFields';
-import {reuseSchema} from '../../domain/forms/recordForms';
 import {exact} from '../../domain/numbers/exact';
-import {
-  reuseOrder,
-  thenAndNow,
-  withTodaysPrices,
-} from '../../domain/orders/reuse';
-import useForm from '../../hooks/useForm';
+import {isUnderSuggestion} from '../../domain/orders/heldPrice';
+import useCautions from '../../hooks/useCautions';
 import useFormat from '../../hooks/useFormat';
+import usePriceQuestion from '../../hooks/usePriceQuestion';
 import useRecord from '../../hooks/useRecord';
+import useReuseDraft from '../../hooks/useReuseDraft';
 import {putOrder} from '../../store/commands/orders';
-import {selectIngredientsById, selectSettings} from '../../store/selectors';
 import AppText from '../common/AppText';
-import Notice from '../common/Notice';
 import Section from '../common/Section';
-import TotalBar from '../common/TotalBar';
 import ChipField from '../forms/ChipField';
 import CustomerField from '../forms/CustomerField';
 import DueField from '../forms/DueField';
 import FormPage from '../forms/FormPage';
 import NumberField from '../forms/NumberField';
-import SaveFooter from '../forms/SaveFooter';
+import TextField from '../forms/TextField';
+import Cautions from '../pricing/Cautions';
+import PriceBar from '../pricing/PriceBar';
 import CarryOver from './CarryOver';
+import EditedRecipeNote from './EditedRecipeNote';
 import PriceComparison from './PriceComparison';
 
-// `given` holds the customer, due date or servings, where already known.
 const ReuseEditor = ({source, sourceLines, given}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const format = useFormat();
-  const ingredients = useSelector(selectIngredientsById);
-  const settings = useSelector(selectSettings);
+  const askAboutPrice = usePriceQuestion();
   const customer = useRecord('customers', source.customerId);
-  const [initialValues] = useState(() => ({
-    customerId: given.customerId ?? null,
-    dueAt: given.dueAt ?? suggestedDueAt(),
-    servings: format.field(given.servings ?? source.servings),
-    prices: null,
-    keepsNotes: false,
-    keepsPrice: false,
-  }));
-  const form = useForm(initialValues, reuseSchema);
-  const {prices, keepsNotes, keepsPrice} = form.values;
-  const servings = usable(form.cast.servings) ?? source.servings;
-  const isResized = servings !== source.servings;
-
-  const {comparison, chosen, figures} = useMemo(() => {
-    const copy = reuseOrder(source, sourceLines, {
-      servings,
-      keepsNotes,
-      keepsPrice,
-    });
-    const differences = thenAndNow(copy, ingredients, settings);
-    const result =
-      prices === 'today'
-        ? withTodaysPrices(copy, ingredients, settings)
-        : {
-            ...copy,
-            order: {
-              ...copy.order,
-              awaitsPriceChoice: Boolean(differences) && !prices,
-            },
-          };
-    return {
-      comparison: differences,
-      chosen: result,
-      figures: priceOrder(result.order, result.lines),
-    };
-  }, [
+  const {form, cake, comparison, figures, isResized} = useReuseDraft(
     source,
     sourceLines,
-    servings,
-    keepsNotes,
-    keepsPrice,
-    prices,
-    ingredients,
-    settings,
-  ]);
+    given,
+  );
+  const {order} = cake;
+  const cautions = useCautions()(cake, figures);
 
-  const create = form.onSave(async ({customerId, dueAt}) => {
+  const create = form.onSave(async ({customerId, title, dueAt, prices}) => {
+    const isOutgrown =
+      (isResized || prices === 'today') && isUnderSuggestion(order, figures);
+    const agreedPrice = isOutgrown
+      ? await askAboutPrice(order, figures, source.servings)
+      : order.agreedPrice;
+    if (agreedPrice === undefined) return;
     await dispatch(
-      putOrder({...chosen, order: {...chosen.order, customerId, dueAt}}),
+      putOrder({
+        ...cake,
+        order: {...order, customerId, title, dueAt, agreedPrice},
+      }),
     );
     form.release();
-    navigation.replace(ROUTES.order, {
-      id: chosen.order.id,
-      resizedFrom: source.servings,
-    });
+    navigation.replace(ROUTES.order, {id: order.id});
   });
 
-  const priceLabel = t(
-    chosen.order.agreedPrice === null ? 'cost.suggested' : 'field.agreedPrice',
-  );
-  // What she charged then, which only compares at the same size.
+  // What she charged then compares only at the same size.
   const oldPrice =
-    source.agreedPrice !== null && (!isResized || keepsPrice)
+    source.agreedPrice !== null && !isResized
       ? exact(source.agreedPrice)
       : undefined;
+  const recipeNames = source.parts.map(part => part.name).join(', ');
 
   return (
     <FormPage
       footer={
-        <>
-          <TotalBar
-            label={priceLabel}
-            value={format.money(figures.price, source.currency)}
-            testID="price-used"
-          />
-          <SaveFooter label={t('reuse.create')} onSave={create} />
-        </>
+        <PriceBar
+          order={order}
+          figures={figures}
+          cautions={cautions}
+          label={t('reuse.create')}
+          onSave={create}
+        />
       }>
       <Section title={source.title}>
-        <AppText kind="detail">{`${customer.name} · ${format.day(source.dueAt.slice(0, 10))} · ${source.parts.map(part => part.name).join(', ')}`}</AppText>
+        <AppText kind="detail">
+          {[
+            customer.name,
+            format.day(source.dueAt.slice(0, 10)),
+            recipeNames,
+          ].join(' · ')}
+        </AppText>
         <CustomerField {...form.field('customerId')} />
         <DueField {...form.field('dueAt')} />
+        <TextField {...form.field('title')} label={t('field.title')} />
         <NumberField
           {...form.field('servings')}
           isWhole
           label={t('field.servings')}
         />
-        {isResized ? (
-          <Notice
-            text={t('caution.resized', {
-              from: format.servings(source.servings),
-            })}
-            testID="cost-resized"
-          />
-        ) : null}
-        {figures.excluded.length ? (
-          <Notice
-            isGrave
-            text={t('caution.excluded', {count: figures.excluded.length})}
-            testID="cost-excluded"
-          />
-        ) : null}
         {comparison ? (
           <PriceComparison
             comparison={comparison}
-            currency={source.currency}
+            currency={order.currency}
             oldPrice={oldPrice}>
             <ChipField
               {...form.field('prices')}
@@ -157,6 +105,10 @@ const ReuseEditor = ({source, sourceLines, given}) => {
             />
           </PriceComparison>
         ) : null}
+        <Cautions cautions={cautions} />
+        {order.parts.map((part, at) => (
+          <EditedRecipeNote key={at} part={part} />
+        ))}
       </Section>
       <CarryOver form={form} source={source} />
     </FormPage>

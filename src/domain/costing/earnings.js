@@ -6,7 +6,7 @@ import {
   rounded,
   roundedRatio,
 } from '../numbers/exact';
-import {shownPlaces} from '../numbers/money';
+import {payablePlaces, shownPlaces} from '../numbers/money';
 import {hoursOf} from './orderPrice';
 
 // What a price means for the baker. These figures are rounded for display.
@@ -21,6 +21,12 @@ export const markupFor = marginPct =>
 export const marginAt = (price, subtotal) =>
   percentOf(price.sub(subtotal), price);
 
+// A price that only rounding has put under the cost is not below it.
+export const isBelowCost = ({price, subtotal}, currency) =>
+  [2, payablePlaces(currency)].every(places =>
+    price.lt(rounded(subtotal, places)),
+  ) && price.lt(subtotal);
+
 export const earningsOf = (order, {price, subtotal, labour, profit}) => {
   const places = shownPlaces(order.currency);
   const servings = exact(order.servings);
@@ -32,7 +38,6 @@ export const earningsOf = (order, {price, subtotal, labour, profit}) => {
     perHour: isZero(hours)
       ? null
       : roundedRatio(labour.add(profit), hours, places),
-    isBelowCost: isNegative(rounded(profit, places)),
   };
 };
 

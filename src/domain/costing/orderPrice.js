@@ -68,7 +68,7 @@ export const priceCostedOrder = (order, {partSums, excluded}, paid = ZERO) => {
     price,
     profit: price.sub(subtotal),
     paid,
-    balance: payable(price.sub(paid), order.currency),
+    balance: payable(payable(price, order.currency).sub(paid), order.currency),
   };
 };
 

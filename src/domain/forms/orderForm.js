@@ -2,7 +2,7 @@ import {array, object} from 'yup';
 import {hoursOf} from '../costing/orderPrice';
 import {exact, STORED_ZERO} from '../numbers/exact';
 import {shortFieldText} from '../numbers/numberText';
-import {withHours, withSummaries} from '../orders/orderRecord';
+import {reviewedFor, withHours, withSummaries} from '../orders/orderRecord';
 import {
   decimal,
   exactNumber,
@@ -32,6 +32,9 @@ const PRICED_FIELDS = [
   'overheadCost',
   'marginPct',
   'agreedPrice',
+  'pricePerServing',
+  'monthlyCosts',
+  'ordersPerMonth',
 ];
 
 export const orderSchema = (locale, {currency}, saved) => {
@@ -115,6 +118,7 @@ export const orderFormValues = (order, format) => {
     marginPct: format.field(order.marginPct),
     agreedPrice: format.moneyField(order.agreedPrice, order.currency),
     notes: order.notes,
+    reviewedServings: order.reviewedServings ?? order.servings,
     pricePerServing: '',
     monthlyCosts: '',
     ordersPerMonth: '',
@@ -142,5 +146,10 @@ export const orderFromForm = (base, parts, form, locale) => {
     ...fields
   } = form.cast;
   const order = {...base, ...fields, parts: partsFromForm(parts, form, locale)};
-  return withSummaries(withHours(order, exact(fields.labourHours)));
+  return withSummaries(
+    withHours(
+      reviewedFor(order, fields.reviewedServings),
+      exact(fields.labourHours),
+    ),
+  );
 };

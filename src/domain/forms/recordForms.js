@@ -71,6 +71,7 @@ export const reuseSchema = locale => {
   const {rules} = RECORDS.orders;
   return object({
     customerId: ruleField(rules.customerId),
+    title: trimmedField(rules.title),
     dueAt: ruleField(rules.dueAt),
     servings: numberField(rules.servings, locale),
   });

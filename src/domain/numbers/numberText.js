@@ -40,8 +40,10 @@ export const displayText = (value, locale, places, keepPlaces = 0) => {
   const groupEnds = LAKH_COUNTRIES.includes(locale.country)
     ? /(\d)(?=(\d\d)*\d{3}$)/g
     : /(\d)(?=(\d{3})+$)/g;
-  const grouped = whole.replace(groupEnds, `$1${locale.group}`);
-  return decimals ? grouped + locale.decimal + decimals : grouped;
+  // Between Latin digits, the Arabic decimal mark would pass for a comma.
+  const marks = locale.decimal === '٫' ? {decimal: '.', group: ','} : locale;
+  const grouped = whole.replace(groupEnds, `$1${marks.group}`);
+  return decimals ? grouped + marks.decimal + decimals : grouped;
 };
 
 // "1⅓" or "1 1/16".

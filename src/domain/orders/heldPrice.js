@@ -28,3 +28,18 @@ export const outgrewAgreedPrice = (saved, edited, figures) => {
     !sameData(whatIsPriced(saved), whatIsPriced(edited))
   );
 };
+
+export const isUnderSuggestion = ({agreedPrice, currency}, {suggested}) =>
+  agreedPrice !== null && exact(agreedPrice).lt(payable(suggested, currency));
+
+// The agreed price per serving at the order's new size, where that is more than
+// the suggestion. Otherwise null.
+export const priceForNewSize = (order, agreedServings, suggested) => {
+  const price = payable(
+    exact(order.agreedPrice).mul(order.servings).div(agreedServings),
+    order.currency,
+  );
+  return order.servings !== agreedServings && price.gt(exact(suggested))
+    ? storedText(price)
+    : null;
+};

@@ -41,8 +41,16 @@ export const blankOrder = settings => ({
   agreedPrice: null,
   parts: [],
   notes: '',
+  reviewedServings: null,
   reusedFromId: null,
   awaitsPriceChoice: false,
+});
+
+// `reviewedServings` is the size that labour and decoration were set for, where
+// the order has since been given another.
+export const reviewedFor = (order, servings) => ({
+  ...order,
+  reviewedServings: servings === order.servings ? null : servings,
 });
 
 export const withHours = (order, hours) => {
@@ -82,5 +90,8 @@ export const checkLineCount = lines => {
 
 export const withRememberedFigures = (order, lines, payments) => ({
   ...order,
-  remembered: figuresToRemember(priceOrder(order, lines, payments)),
+  remembered: figuresToRemember(
+    priceOrder(order, lines, payments),
+    order.currency,
+  ),
 });

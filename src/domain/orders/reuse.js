@@ -1,7 +1,7 @@
 import {atTodaysPrices, compareWithToday} from '../costing/priceChanges';
 import {newId} from '../newId';
-import {exact, exactText, STORED_ZERO} from '../numbers/exact';
-import {defaultCostsIn} from './orderRecord';
+import {exact, exactText} from '../numbers/exact';
+import {defaultCostsIn, reviewedFor} from './orderRecord';
 
 // A new enquiry with the source's recipes and costs. Parts with their own
 // servings grow in proportion, exactly.
@@ -10,31 +10,34 @@ export const reuseOrder = (source, sourceLines, choices) => {
   const {createdAt, updatedAt, remembered, ...carried} = source;
   const resize = own =>
     own && exactText(exact(own).mul(servings).div(source.servings));
+  const order = {
+    ...carried,
+    id: newId(),
+    customerId,
+    dueAt,
+    servings,
+    stage: 'enquiry',
+    parts: source.parts.map(part => ({
+      ...part,
+      servings: resize(part.servings),
+    })),
+    agreedPrice: keepsPrice ? source.agreedPrice : null,
+    notes: keepsNotes ? source.notes : '',
+    reusedFromId: source.id,
+    awaitsPriceChoice: false,
+  };
   return {
-    order: {
-      ...carried,
-      id: newId(),
-      customerId,
-      dueAt,
-      servings,
-      stage: 'enquiry',
-      parts: source.parts.map(part => ({
-        ...part,
-        servings: resize(part.servings),
-      })),
-      agreedPrice: keepsPrice ? source.agreedPrice : null,
-      notes: keepsNotes ? source.notes : '',
-      reusedFromId: source.id,
-      awaitsPriceChoice: false,
-    },
+    order: reviewedFor(order, source.reviewedServings ?? source.servings),
     lines: sourceLines.map(line => ({...line, id: newId()})),
   };
 };
 
-// A default rate of 0 was never set, and must not replace a real one.
+// Today's prices never cut her pay: a rate above the default stays.
 const todaysRate = (order, settings) => {
   const {hourlyRate} = defaultCostsIn(order.currency, settings);
-  return hourlyRate === STORED_ZERO ? order.hourlyRate : hourlyRate;
+  return exact(hourlyRate).gt(exact(order.hourlyRate))
+    ? hourlyRate
+    : order.hourlyRate;
 };
 
 export const thenAndNow = ({order, lines}, ingredientsById, settings) =>

@@ -1,9 +1,10 @@
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {bucketBy, sameData} from '../collections';
 import {amountOf, pricedFrom} from '../costing/lineCost';
-import {sameCostBasis} from '../costing/priceChanges';
 import {newId} from '../newId';
 import Problem from '../Problem';
+import {nameKey} from '../search';
+import {obstacleBetween} from '../units/convert';
 
 // A "cake" is the {parts, lines} of an order. A line's `part` is the index of
 // the recipe snapshot that it belongs to.
@@ -97,7 +98,8 @@ export const recipeDifferences = (
 };
 
 // A new recipe with a part's lines, and the deleted ingredients that it needs,
-// made again from the prices that the lines remember.
+// made again from the prices that the lines remember. One that she has since
+// added again under the same name is used instead.
 export const recipeFromPart = (name, part, partLines, ingredientsById) => {
   const revived = [];
   const ingredientFor = line => {
@@ -112,7 +114,10 @@ export const recipeFromPart = (name, part, partLines, ingredientsById) => {
       ...line.basis,
     };
     const twin = [...ingredientsById.values(), ...revived].find(
-      other => other.name === wanted.name && sameCostBasis(other, wanted),
+      other =>
+        nameKey(other) === nameKey(wanted) &&
+        obstacleBetween(line.unit, other.packUnit, other.densityGPerMl) ===
+          obstacleBetween(line.unit, wanted.packUnit, wanted.densityGPerMl),
     );
     if (!twin) revived.push(wanted);
     return twin ?? wanted;
@@ -130,3 +135,12 @@ export const recipeFromPart = (name, part, partLines, ingredientsById) => {
     revived,
   };
 };
+
+// Links the lines of deleted ingredients to those that were made again from them.
+export const linkedToRevived = (lines, revived, ingredientsById) =>
+  lines.map(line => {
+    const own =
+      !ingredientsById.has(line.ingredientId) &&
+      revived.find(({name}) => name === line.ingredientName);
+    return own ? {...line, ingredientId: own.id} : line;
+  });

@@ -1,13 +1,15 @@
 import {bucketBy} from '../collections';
+import {isBelowCost} from '../costing/earnings';
 import {exact, STORED_ZERO, storedText, sum} from '../numbers/exact';
 import {isFinished} from './stages';
 
 // Lists read these remembered figures, so they never load or cost a line.
-export const figuresToRemember = ({price, paid, balance, excluded}) => ({
-  price: storedText(price),
-  paid: storedText(paid),
-  balance: storedText(balance),
-  excluded: excluded.length,
+export const figuresToRemember = (figures, currency) => ({
+  price: storedText(figures.price),
+  paid: storedText(figures.paid),
+  balance: storedText(figures.balance),
+  excluded: figures.excluded.length,
+  isBelowCost: isBelowCost(figures, currency),
 });
 
 const hasBalanceDue = ({remembered: {balance}}) =>

@@ -103,6 +103,7 @@ export const RECORDS = {
       snapshotBaseServings: rule.servings,
       parts: optional(listOf(part), []),
       notes: rule.notes,
+      reviewedServings: optional(rule.servings),
       reusedFromId: optional(rule.id),
       awaitsPriceChoice: optional(rule.flag, false),
       ...times,

@@ -12,7 +12,7 @@ const SMALLEST_SPOON = '1/32';
 // The finest spoon worth picking up for a volume under each size, in teaspoons.
 const SPOON_STEPS = [
   {under: '1/16', step: SMALLEST_SPOON},
-  {under: '1/4', step: '1/16'},
+  {under: '1/2', step: '1/16'},
   {under: 6, step: '1/8'},
   {under: 12, step: '1/4'},
   {under: 24, step: '1/2'},
@@ -45,6 +45,7 @@ const decimalTerm = (value, unit) => {
 const kitchenFraction = (value, unit) =>
   ['1/3', '1/8']
     .concat(value.lt('1/4') ? [unit === 'tsp' ? SMALLEST_SPOON : '1/16'] : [])
+    .concat(unit === 'tsp' && value.lt('1/2') ? ['1/16'] : [])
     .map(step => nearestMultiple(value, step))
     .find(near => isNear(near, value) && (near.lt(100) || near.d === 1n));
 
@@ -100,7 +101,7 @@ const isEasyToScoop = ({value, unit, asFraction}) =>
 
 const betterVolume = (value, term) => {
   const teaspoons = value.mul(TEASPOONS[term.unit]);
-  if (teaspoons.lt(SMALLEST_SPOON)) return null;
+  if (teaspoons.lt(SMALLEST_SPOON)) return {isPinch: true};
   const spoons = spoonsFor(teaspoons);
   const [first, second] = spoons.terms;
   const isOneLargerScoop =
@@ -145,7 +146,7 @@ const improverFor = unit => {
 };
 
 // The amount in its own unit and, where that is awkward, something better:
-// {terms, isAbout} in other units, or {use} in whole pieces.
+// {terms, isAbout} in other units, {use} in whole pieces, or {isPinch}.
 export const measureOf = (value, unit) => {
   const term = termOf(value, unit);
   // What reads as a round amount is restated as that amount, so the two agree.

@@ -103,7 +103,7 @@ export const removeOrder = id =>
   });
 
 const withPriceChoice = (saved, state, choice) =>
-  choice === 'today'
+  choice === 'today' && hasLivePrices(saved.order.stage)
     ? withTodaysPrices(
         saved,
         selectIngredientsById(state),
