@@ -10,7 +10,7 @@ const units = fc.constantFrom(...UNIT_CODES);
 test.each([
   ['1/16', 'tsp', '1/16 tsp'],
   ['1/32', 'tsp', '1/32 tsp'],
-  ['1/100', 'tsp', '0.01 tsp'],
+  ['1/100', 'tsp', '0.01 tsp (a tiny pinch)'],
   ['1/10', 'tsp', '0.1 tsp (about ⅛ tsp)'],
   ['1/6', 'tsp', '0.167 tsp (about 3/16 tsp)'],
   ['1.001', 'tsp', '1 tsp'],
