@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Section from '../common/Section';
 import NumberField from '../forms/NumberField';
-import ItemList from './ItemList';
+import CostItems from './CostItems';
 
 const DecorationFields = ({draft: {form, currency}}) => {
   const {t} = useTranslation();
@@ -14,7 +14,7 @@ const DecorationFields = ({draft: {form, currency}}) => {
           label={inCurrency(t('field.decorationCost'))}
         />
       )}
-      <ItemList
+      <CostItems
         form={form}
         list="decorationItems"
         amount="cost"

@@ -5,7 +5,7 @@ import Columns from '../common/Columns';
 import FigureRow from '../common/FigureRow';
 import Section from '../common/Section';
 import NumberField from '../forms/NumberField';
-import ItemList from './ItemList';
+import CostItems from './CostItems';
 import KeepAsDefault from './KeepAsDefault';
 
 const LabourFields = ({draft}) => {
@@ -27,7 +27,7 @@ const LabourFields = ({draft}) => {
           label={t('field.ratePerHour', {currency})}
         />
       </Columns>
-      <ItemList
+      <CostItems
         form={form}
         list="labourItems"
         amount="hours"

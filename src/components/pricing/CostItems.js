@@ -11,7 +11,7 @@ import TextField from '../forms/TextField';
 
 // The named items that a total is made of. `list` is the form's array, `amount`
 // the number field of an item, and `total` the plain field that the list replaces.
-const ItemList = ({form, list, amount, amountLabel, total}) => {
+const CostItems = ({form, list, amount, amountLabel, total}) => {
   const {t} = useTranslation();
   const items = form.values[list];
   const suggestions = t(`items.${list}.suggestions`, {returnObjects: true});
@@ -86,4 +86,4 @@ const styles = StyleSheet.create({
   fields: {flex: 1},
 });
 
-export default ItemList;
+export default CostItems;
