@@ -5,7 +5,7 @@ const newApp = browserForThisFile();
 let app;
 
 beforeEach(async () => {
-  app = await newApp();
+  ({app} = await newApp());
 });
 
 acceptanceChecks(() => app);

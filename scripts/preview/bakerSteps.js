@@ -91,6 +91,17 @@ const bakerSteps = app => {
       await app.tap('form-save');
     },
 
+    restoreBackup: async text => {
+      await app.tap('home-settings');
+      await app.pickBackup(text);
+      await app.tap('dialog-confirm');
+      await app.eventually(async () => {
+        if ((await app.texts('toast'))[0] !== 'Backup restored')
+          throw new Error('The backup was not restored');
+      });
+      await app.tap('header-back');
+    },
+
     // Stops at Save's answer, which is a dialog if open orders are reached.
     editPackPrice: async (name, packPrice) => {
       await app.tap('home-ingredients');
