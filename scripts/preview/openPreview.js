@@ -36,12 +36,12 @@ const serve = () =>
     }).listen(0, '127.0.0.1', () => resolve(server));
   });
 
-const openPreview = async () => {
+const openPreview = async (chromiumFlags = []) => {
   const server = await serve();
   const url = `http://127.0.0.1:${server.address().port}/`;
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', ...chromiumFlags],
   });
 
   return {
