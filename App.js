@@ -5,6 +5,7 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import CrashBoundary from './src/components/app/CrashBoundary';
+import TapShield from './src/components/buttons/TapShield';
 import PromptsProvider from './src/components/prompts/PromptsProvider';
 import {theme} from './src/constants/theme';
 import CrashScreen from './src/screens/CrashScreen';
@@ -23,11 +24,13 @@ const App = () => {
         <Provider store={store}>
           <PaperProvider theme={theme}>
             <StatusBar barStyle="dark-content" />
-            <PromptsProvider>
-              <CrashBoundary Fallback={CrashScreen}>
-                <LaunchGate />
-              </CrashBoundary>
-            </PromptsProvider>
+            <TapShield>
+              <PromptsProvider>
+                <CrashBoundary Fallback={CrashScreen}>
+                  <LaunchGate />
+                </CrashBoundary>
+              </PromptsProvider>
+            </TapShield>
           </PaperProvider>
         </Provider>
       </SafeAreaProvider>

@@ -25,6 +25,9 @@
         margin: auto;
         overflow: hidden;
       }
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -19,6 +19,7 @@ export default defineConfig(({mode}) => ({
   define: {global: 'globalThis', __DEV__: String(mode === 'development')},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {
+    include: ['react/jsx-runtime'],
     rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}},
   },
   build: {chunkSizeWarningLimit: 4000},

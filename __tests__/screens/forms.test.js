@@ -1,6 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {device} from '../support/fakes/device';
 import {fakeDatabase} from '../support/fakes/keyValueStores';
 import {stockKitchen} from '../support/kitchen';
@@ -166,7 +166,7 @@ test('on iOS a due date comes from one picker, and a past one is allowed with a 
   );
   await sees('due-warning', 'This date is in the past.');
   await app.tap('form-save');
-  await mentions('order-row', 'Sat 2 Jan 2027, 3:30 PM', 'Overdue');
+  await mentions('order-row', 'Overdue: Sat 2 Jan 2027, 3:30 PM');
 });
 
 test('on Android the time picker follows the day picker', async () => {
@@ -183,4 +183,31 @@ test('on Android the time picker follows the day picker', async () => {
     await act(async () => picker.onValueChange({}, date));
   }
   await mentions('field-dueAt', 'Sun 9 May 2027, 8:15 AM');
+});
+
+test('a name that is already in use is pointed out', async () => {
+  await app.seed(stockKitchen(null));
+  await startCustomer(' rivera');
+  await sees('hint-name', 'You already have one with this name.');
+});
+
+test("Android's back button asks about unsaved changes, and then closes the question", async () => {
+  const listeners = [];
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, listener) => {
+      listeners.unshift(listener);
+      return {remove: () => listeners.splice(listeners.indexOf(listener), 1)};
+    });
+  const pressBack = async () => {
+    await act(async () => listeners.some(listener => listener()));
+    await app.settle();
+  };
+  await app.restart();
+  await startCustomer('Rivera');
+  await pressBack();
+  await mentions('dialog', 'Discard your changes?');
+  await pressBack();
+  await sees('dialog');
+  await holds('name', 'Rivera');
 });

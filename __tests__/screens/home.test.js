@@ -58,3 +58,40 @@ test('search ignores case and accents, and covers every type and stage', async (
   await app.tap('ingredient-row');
   await sees('unit-cost', '0.016 USD/g');
 });
+
+test('a row says what its amount is, and when an order is near', async () => {
+  await app.seed(async bakery => {
+    const {addCake} = await stockKitchen({dueAt: '2027-01-06T18:00:00'})(
+      bakery,
+    );
+    await addCake({
+      dueAt: '2027-01-07T08:00:00',
+      stage: 'confirmed',
+      agreedPrice: '69.0000',
+    });
+    await bakery.addPayment(await addCake({stage: 'delivered'}), {
+      amount: '100.0000',
+    });
+  });
+  await sees(
+    'order-row',
+    'Birthday cake100.00 USDRiveraQuotedEnquiryToday: Wed 6 Jan 2027, 6:00 PM',
+    'Birthday cake69.00 USDRiveraBalanceConfirmedTomorrow: Thu 7 Jan 2027, 8:00 AMBelow cost',
+  );
+  await app.tap('filter-past');
+  await mentions('order-row', '100.00 USDRiveraPaid in full');
+});
+
+test('a quote in yen counts as what could be paid', async () => {
+  await app.seed(
+    stockKitchen({
+      currency: 'JPY',
+      labourHours: '1.0000',
+      hourlyRate: '985.0000',
+    }),
+  );
+  await sees('total-quoted', '1,429 JPY');
+  await app.tap('order-row');
+  await app.tap('order-pdf');
+  await mentions('sheet', 'Price1,429 JPY');
+});

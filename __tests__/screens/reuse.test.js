@@ -130,9 +130,16 @@ describe('with the recipe and an ingredient deleted', () => {
     await app.tap('part-save');
     await mentions('dialog', 'last known price: Flour');
     await app.tap('dialog-confirm');
+    await sees('cost-orphans');
+    await app.tap('part-save');
+    await app.tap('dialog-confirm');
     await app.restart();
     await app.tap('home-recipes');
-    await mentions('recipe-row', 'Sponge (Birthday cake)10.00 USD');
+    await mentions(
+      'recipe-row',
+      'Sponge (Birthday cake)10.00 USD',
+      'Sponge (Birthday cake) 210.00 USD',
+    );
   });
 });
 
@@ -163,4 +170,25 @@ test('deleting the source harms nothing', async () => {
   await app.tap('dialog-confirm');
   await sees('order-source');
   await sees('cost-suggested', '100.00 USD');
+});
+
+test('Home flags a reuse for as long as its prices are old', async () => {
+  await afterDelivery(butterRises);
+  await startReuse();
+  await app.tap('form-save');
+  await app.restart();
+  await mentions('order-row', 'Old prices');
+  await baker.editPackPrice('Butter', '6');
+  await app.tap('dialog-confirm');
+  await app.tap('header-back');
+  expect((await app.texts('order-row')).join()).not.toContain('Old prices');
+});
+
+test('the sheet waits for the choice of prices', async () => {
+  await afterDelivery(butterRises);
+  await startReuse();
+  await app.tap('form-save');
+  await app.tap('order-pdf');
+  await app.tap('dialog-confirm', "Use today's prices");
+  await mentions('sheet', 'Price110.00 USD');
 });

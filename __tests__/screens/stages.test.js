@@ -119,3 +119,18 @@ test('payments fix the currency, and are named before a delete', async () => {
   await app.tap('form-delete');
   await mentions('dialog', 'Deposit, Mon 4 Jan 2027', '40.00 USD');
 });
+
+test('deleting a deposit says so if refunds would exceed what is left', async () => {
+  await openCake({}, withDeposit);
+  await app.tap('order-payments');
+  await baker.addPayment('refund', '15');
+  await app.tap('payment-row', 'Deposit');
+  await app.tap('form-delete');
+  await mentions('dialog', '15.00 USD more than you received');
+});
+
+test('an open order leads with its date and what is owed', async () => {
+  await openCake({stage: 'baking', dueAt: '2027-01-05T10:00:00'}, withDeposit);
+  await sees('order-due', 'Overdue: Tue 5 Jan 2027, 10:00 AM');
+  await sees('order-standing', '60.00 USD');
+});

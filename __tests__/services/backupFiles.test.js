@@ -57,26 +57,32 @@ describe('picking', () => {
     'reads %j',
     async text => {
       device.fileToPick = text;
-      expect(await pickBackupFile()).toBe(text);
+      expect(await pickBackupFile(jest.fn())).toBe(text);
     },
   );
 
   test('resolves null when dismissed', async () => {
-    expect(await pickBackupFile()).toBeNull();
+    expect(await pickBackupFile(jest.fn())).toBeNull();
   });
 
   test('refuses a large file before copying it', async () => {
     Object.assign(device, {fileToPick: 'x'.repeat(101), failCopy: true});
-    await expect(pickBackupFile()).rejects.toMatchObject({code: 'tooLarge'});
+    await expect(pickBackupFile(jest.fn())).rejects.toMatchObject({
+      code: 'tooLarge',
+    });
   });
 
   test('refuses a large file whose size the provider does not know', async () => {
     Object.assign(device, {fileToPick: 'x'.repeat(101), reportedSize: null});
-    await expect(pickBackupFile()).rejects.toMatchObject({code: 'tooLarge'});
+    await expect(pickBackupFile(jest.fn())).rejects.toMatchObject({
+      code: 'tooLarge',
+    });
   });
 
   test('rejects when the copy fails', async () => {
     Object.assign(device, {fileToPick: '{}', failCopy: true});
-    await expect(pickBackupFile()).rejects.toMatchObject({code: 'readFailed'});
+    await expect(pickBackupFile(jest.fn())).rejects.toMatchObject({
+      code: 'readFailed',
+    });
   });
 });

@@ -206,3 +206,20 @@ describe('nothing is written that a restore would refuse', () => {
     });
   });
 });
+
+describe('text that did not survive another encoding', () => {
+  test('is refused by name', async () => {
+    const text = Buffer.from(
+      sampleText.replace(/[\u0100-\uffff]/g, '?'),
+      'latin1',
+    ).toString();
+    await expect(restored(text)).rejects.toMatchObject({code: 'notUtf8'});
+  });
+
+  test('is told apart from a replacement mark in her own notes', async () => {
+    const bakery = await openBakery();
+    const {id} = await bakery.addCustomer({notes: 'Pasted \ufffd'});
+    const copy = await restored(await bakery.exportText());
+    expect(copy.record('customers', id).notes).toBe('Pasted \ufffd');
+  });
+});

@@ -18,13 +18,11 @@ const contentsOf = (lines = []) =>
 
 const expectSameFigures = ({bakery, model}) =>
   expect(
-    ordersOf(bakery).map(
-      ({id, stage, remembered: {isBelowCost, ...remembered}}) => [
-        id,
-        stage,
-        mapValues(remembered, withoutZeros),
-      ],
-    ),
+    ordersOf(bakery).map(({id, stage, remembered}) => [
+      id,
+      stage,
+      mapValues(remembered, withoutZeros),
+    ]),
   ).toEqual(
     Object.values(model.data.orders).map(order => [
       order.id,

@@ -1,4 +1,4 @@
-import {isOverdue, totalsByCurrency} from '../../src/domain/orders/standing';
+import {totalsByCurrency, urgencyOf} from '../../src/domain/orders/standing';
 import {moveOrder} from '../../src/store/commands/orders';
 import {removePayment} from '../../src/store/commands/payments';
 import {selectAllOrders, selectCurrentOrders} from '../../src/store/selectors';
@@ -73,6 +73,35 @@ test.each([
 ])(
   'whether a %s order due at noon on 4 January is overdue at %s: %s',
   (stage, now, overdue) => {
-    expect(isOverdue({stage, dueAt: '2027-01-04T12:00:00'}, now)).toBe(overdue);
+    expect(
+      urgencyOf({stage, dueAt: '2027-01-04T12:00:00'}, now) === 'overdue',
+    ).toBe(overdue);
   },
 );
+
+test('a yen price that ends in a half is settled by the amount shown', async () => {
+  const {kitchen, order} = await openWithCake({
+    currency: 'JPY',
+    labourHours: '0',
+    overheadCost: '1242.5',
+    marginPct: '0',
+  });
+  expect(await kitchen.figures(order)).toMatchObject({
+    suggested: '1252.5',
+    balance: '1253',
+  });
+  await kitchen.addPayment(order, {amount: '1253'});
+  expect(await kitchen.figures(order)).toMatchObject({balance: '0'});
+});
+
+test('a price that only rounding puts under its cost is not flagged', async () => {
+  const {order} = await openWithCake({
+    currency: 'KWD',
+    overheadCost: '5.004',
+    marginPct: '0',
+  });
+  expect(order.remembered).toMatchObject({
+    price: '45.0000',
+    isBelowCost: false,
+  });
+});

@@ -132,8 +132,8 @@ test('each total on Home holds only the orders in its currency, as they are pric
           .map(({order, lines, payments}) =>
             priceOrder(order, lines, payments),
           );
-      const quotes = figuresAt(stage => stage === 'enquiry').map(
-        ({price}) => price,
+      const quotes = figuresAt(stage => stage === 'enquiry').map(({price}) =>
+        price.round(currency === 'JPY' ? 0 : 3),
       );
       const debts = figuresAt(
         stage => !['enquiry', 'cancelled'].includes(stage),

@@ -9,6 +9,7 @@ import {
   selectRecipeLines,
 } from '../../src/store/selectors';
 import {openBakery} from '../support/bakery';
+import {stockKitchen} from '../support/kitchen';
 
 // Every figure of an order as text: "12.5", or "1/3" where no decimal is exact.
 export const figuresOf = ({order, lines, payments}) => {
@@ -86,27 +87,6 @@ export const openKitchen = async () => {
 // overhead 5, so a subtotal of 70 and a suggested price of 100.
 export const openWithCake = async fields => {
   const kitchen = await openKitchen();
-  const flour = await kitchen.addIngredient({packPrice: '2.0000'});
-  const butter = await kitchen.addIngredient({
-    name: 'Butter',
-    packPrice: '4.0000',
-    packQty: '250.0000',
-    packUnit: 'g',
-  });
-  const recipe = await kitchen.addRecipe({
-    lines: [
-      [flour, '1000.0000', 'g'],
-      [butter, '500.0000', 'g'],
-    ],
-  });
-  const order = await kitchen.addOrder({
-    recipe,
-    servings: 25,
-    labourHours: '2.0000',
-    hourlyRate: '15.0000',
-    decorationCost: '10.0000',
-    overheadCost: '5.0000',
-    ...fields,
-  });
-  return {kitchen, flour, butter, recipe, order};
+  const {flour, butter, sponge, cake} = await stockKitchen(fields)(kitchen);
+  return {kitchen, flour, butter, recipe: sponge, order: cake};
 };

@@ -83,7 +83,7 @@ test.each([
     await kitchen.editOrder(reuse, saved => ({
       order: {...saved.order, awaitsPriceChoice: true},
     }));
-    await kitchen.dispatch(choosePrices(reuse.id, choice));
+    await kitchen.dispatch(choosePrices(reuse.id, {prices: choice}));
     expect(await kitchen.figures(reuse)).toMatchObject({suggested});
     expect(kitchen.record('orders', reuse.id).awaitsPriceChoice).toBe(false);
     expect(await kitchen.figures(order)).toMatchObject({suggested: '100'});
@@ -101,7 +101,7 @@ test('a later price edit reaches a reuse, but a new name does not reprice it', a
 test('a deleted ingredient keeps its last known price among today’s', async () => {
   const {kitchen, reuse, flour} = await reuseAfterPriceRise();
   await deleteIngredient(kitchen, flour);
-  await kitchen.dispatch(choosePrices(reuse.id, 'today'));
+  await kitchen.dispatch(choosePrices(reuse.id, {prices: 'today'}));
   expect(await kitchen.figures(reuse)).toMatchObject({
     ingredients: '32',
     excluded: [],

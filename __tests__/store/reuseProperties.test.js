@@ -131,6 +131,6 @@ test('today’s prices equal a fresh order of the same lines, where their ingred
       kitchen,
       await kitchen.wholeOrder(reuse.id),
     );
-    await kitchen.dispatch(choosePrices(reuse.id, 'today'));
+    await kitchen.dispatch(choosePrices(reuse.id, {prices: 'today'}));
     expect(await kitchen.figures(reuse)).toEqual(await kitchen.figures(fresh));
   }));

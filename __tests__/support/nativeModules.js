@@ -51,3 +51,9 @@ jest.mock(
 
 // Hermes has no plural rules, so the app's text must do without them here too.
 delete Intl.PluralRules;
+
+// The stack navigator reads this deprecated export as it loads, which would
+// print a warning for every file of tests.
+jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+require('react-native').InteractionManager;
+console.warn.mockRestore();

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useStore} from 'react-redux';
-import {amountOf, pricedFrom, withAmount} from '../domain/costing/lineCost';
+import {amountOf, swappedTo, withAmount} from '../domain/costing/lineCost';
 import {usable} from '../domain/forms/formFields';
 import {lineSchema} from '../domain/forms/recordForms';
 import {exact} from '../domain/numbers/exact';
 import {shortFieldText} from '../domain/numbers/numberText';
-import {obstacleBetween, startingUnit} from '../domain/units/convert';
-import {selectLastUnit, selectRecord} from '../store/selectors';
+import {selectRecord, selectStartingUnit} from '../store/selectors';
 import useForm from './useForm';
 import useFormat from './useFormat';
 import useIngredientEdits from './useIngredientEdits';
@@ -59,19 +58,15 @@ const useLineDraft = (opening, scale, isFrozen) => {
 
     swapTo: id => {
       const ingredient = selectRecord(store.getState(), 'ingredients', id);
-      setPriced(current => pricedFrom(current, ingredient));
-      // 250 g of one thing must not turn into 250 pieces of another.
-      if (
-        obstacleBetween(line.unit, ingredient.packUnit, null) === 'otherFamily'
-      ) {
+      const swapped = swappedTo(
+        line,
+        ingredient,
+        selectStartingUnit(store.getState(), ingredient),
+      );
+      setPriced(swapped);
+      if (swapped.unit !== line.unit) {
         form.set('amount', '');
-        form.set(
-          'unit',
-          startingUnit(
-            ingredient,
-            selectLastUnit(store.getState(), ingredient),
-          ),
-        );
+        form.set('unit', swapped.unit);
       }
     },
   };

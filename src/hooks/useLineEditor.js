@@ -4,8 +4,7 @@ import {ROUTES} from '../constants/routes';
 import {upsert} from '../domain/collections';
 import {pricedFrom} from '../domain/costing/lineCost';
 import {newId} from '../domain/newId';
-import {startingUnit} from '../domain/units/convert';
-import {selectLastUnit, selectRecord} from '../store/selectors';
+import {selectRecord, selectStartingUnit} from '../store/selectors';
 import useVisit from './useVisit';
 
 // Adds and edits the lines of a draft through the line screen. `changeLines`
@@ -28,10 +27,7 @@ const useLineEditor = changeLines => {
       const id = await visit(ROUTES.ingredients);
       if (!id) return;
       const ingredient = selectRecord(store.getState(), 'ingredients', id);
-      const unit = startingUnit(
-        ingredient,
-        selectLastUnit(store.getState(), ingredient),
-      );
+      const unit = selectStartingUnit(store.getState(), ingredient);
       const reply = await edit(
         pricedFrom({id: newId(), part, amount: null, unit}, ingredient),
         setting,

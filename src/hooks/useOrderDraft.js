@@ -8,11 +8,13 @@ import {
 } from 'react';
 import {
   costLines,
+  hasOwnSizes,
   priceCostedOrder,
   tallyPayments,
 } from '../domain/costing/orderPrice';
 import {usable} from '../domain/forms/formFields';
 import {
+  fixedCostsKey,
   orderFormValues,
   orderFromForm,
   orderSchema,
@@ -79,17 +81,13 @@ const useOrderDraft = base => {
       : orderFromForm(base.order, cake.parts, form, format.locale);
   const figures = order && priceCostedOrder(order, costs, tally.paid);
 
-  // Touching labour or decoration counts as reviewing them for the present size.
-  const {labourHours, labourItems, decorationCost, decorationItems} =
-    form.values;
-  const fixedCosts = JSON.stringify([
-    labourHours,
-    labourItems,
-    decorationCost,
-    decorationItems,
-  ]);
+  // Changing labour or decoration counts as reviewing them for the present size.
+  // A recipe with a size of its own still waits for her word.
+  const fixedCosts = fixedCostsKey(form.cast);
   const noteReview = useEffectEvent(() => {
-    if (form.dirty) form.set('reviewedServings', usable(form.cast.servings));
+    const waits = order?.reviewedServings && hasOwnSizes(order);
+    if (form.dirty && !waits)
+      form.set('reviewedServings', usable(form.cast.servings));
   });
   useEffect(() => {
     noteReview();

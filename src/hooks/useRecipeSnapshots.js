@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {ROUTES} from '../constants/routes';
 import {
+  freeName,
   linesOfPart,
   linkedToRevived,
   recipeFromPart,
@@ -12,6 +13,7 @@ import {putRecipe} from '../store/commands/recipes';
 import {
   selectIngredientsById,
   selectRecipeLines,
+  selectRecipes,
   selectRecord,
 } from '../store/selectors';
 import useFormat from './useFormat';
@@ -86,7 +88,7 @@ const useRecipeSnapshots = ({form, cake, changeCake, changeLines}) => {
           : t('part.adjustedName', {name: part.name});
       const ingredients = selectIngredientsById(store.getState());
       const made = recipeFromPart(
-        name,
+        freeName(name, selectRecipes(store.getState())),
         part,
         linesOfPart(cake.lines, at),
         ingredients,

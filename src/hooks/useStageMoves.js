@@ -3,14 +3,9 @@ import {useStore} from 'react-redux';
 import {priceOrder} from '../domain/costing/orderPrice';
 import {compareWithToday} from '../domain/costing/priceChanges';
 import {priceToHold} from '../domain/orders/heldPrice';
-import {withTodaysPrices} from '../domain/orders/reuse';
 import {hasLivePrices} from '../domain/orders/stages';
-import {moveOrder} from '../store/commands/orders';
-import {
-  selectIngredientsById,
-  selectSettings,
-  selectWholeOrder,
-} from '../store/selectors';
+import {moveOrder, withPriceChoice} from '../store/commands/orders';
+import {selectIngredientsById, selectWholeOrder} from '../store/selectors';
 import useCautions from './useCautions';
 import useComparisonRows from './useComparisonRows';
 import useFormat from './useFormat';
@@ -22,19 +17,19 @@ const useStageMoves = id => {
   const {t} = useTranslation();
   const store = useStore();
   const format = useFormat();
-  const {confirm, shield} = usePrompts();
+  const {confirm} = usePrompts();
   const cautionsOf = useCautions();
   const comparisonRows = useComparisonRows();
-  const {askPriceChoice} = usePriceChoice();
+  const {askPriceChoice} = usePriceChoice(id);
 
   // Resolves with whether to hold the price, or null if she backs out. A price
-  // that is already agreed needs a question only if it is below cost.
+  // that is already agreed needs a question only if it may be below cost.
   const askToHold = async cake => {
     const {order, lines} = cake;
     const figures = priceOrder(order, lines);
     const cautions = cautionsOf(cake, figures);
     const isAgreed = order.agreedPrice !== null;
-    if (isAgreed && !cautions.some(({name}) => name === 'below')) return false;
+    if (isAgreed && !cautions.some(({isGrave}) => isGrave)) return false;
     const price = format.money(
       priceToHold(figures, order.currency),
       order.currency,
@@ -57,16 +52,10 @@ const useStageMoves = id => {
   };
 
   const confirmOrder = async (saved, state) => {
-    const priceChoice = await askPriceChoice(saved);
+    const priceChoice = await askPriceChoice();
     if (priceChoice === null) return null;
     const holdsPrice = await askToHold(
-      priceChoice === 'today'
-        ? withTodaysPrices(
-            saved,
-            selectIngredientsById(state),
-            selectSettings(state),
-          )
-        : saved,
+      priceChoice ? withPriceChoice(saved, state, priceChoice) : saved,
     );
     return holdsPrice === null ? null : {priceChoice, holdsPrice};
   };
@@ -101,7 +90,6 @@ const useStageMoves = id => {
         : {};
     if (!choices) return;
     await store.dispatch(moveOrder(id, stage, choices));
-    shield();
   };
 };
 

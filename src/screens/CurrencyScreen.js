@@ -24,7 +24,11 @@ const CurrencyScreen = ({route}) => {
       ...WIDELY_USED,
       ...CURRENCY_CODES,
     ]);
-    const currencies = [...codes].map(id => ({id, name: t(`currency.${id}`)}));
+    const currencies = [...codes].map(id => ({
+      id,
+      name: t(`currency.${id}`),
+      mark: id === current && t('list.currencies.current'),
+    }));
     return searcherOf(currencies, ({id, name}) =>
       foldText([id, name, ...CURRENCY_SIGNS[id]].join(' ')),
     );

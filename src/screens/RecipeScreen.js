@@ -12,8 +12,11 @@ import NumberField from '../components/forms/NumberField';
 import SaveFooter from '../components/forms/SaveFooter';
 import RecipeLines from '../components/recipes/RecipeLines';
 import RecipeTotals from '../components/recipes/RecipeTotals';
-import {countExcluded} from '../domain/costing/describeLine';
-import {costByCurrency, pricedFrom} from '../domain/costing/lineCost';
+import {
+  costByCurrency,
+  countExcluded,
+  pricedFrom,
+} from '../domain/costing/lineCost';
 import {usable} from '../domain/forms/formFields';
 import {recipeSchema, recipeViewSchema} from '../domain/forms/recordForms';
 import {exact} from '../domain/numbers/exact';

@@ -11,5 +11,5 @@ export const saveBackupFile = (fileName, produce) =>
     produce,
   });
 
-export const pickBackupFile = (onProgress = () => {}) =>
+export const pickBackupFile = onProgress =>
   pickTextFile(MAX_BACKUP_BYTES, onProgress);

@@ -5,7 +5,6 @@ import {StyleSheet} from 'react-native';
 import AppHeader from '../components/app/AppHeader';
 import {ROUTES} from '../constants/routes';
 import {theme} from '../constants/theme';
-import usePrompts from '../hooks/usePrompts';
 import CurrencyScreen from '../screens/CurrencyScreen';
 import CustomerScreen from '../screens/CustomerScreen';
 import CustomersScreen from '../screens/CustomersScreen';
@@ -59,9 +58,8 @@ const titleKeys = ({name, params}) =>
 
 const AppNavigator = () => {
   const {t} = useTranslation();
-  const {shield} = usePrompts();
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} onStateChange={shield}>
+    <NavigationContainer theme={NAVIGATION_THEME}>
       <Navigator
         screenOptions={({route}) => ({
           title: t(titleKeys(route)),

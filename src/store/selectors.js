@@ -6,6 +6,7 @@ import {thenAndNow} from '../domain/orders/reuse';
 import {hasLivePrices} from '../domain/orders/stages';
 import {isCurrent} from '../domain/orders/standing';
 import {nameKey} from '../domain/search';
+import {startingUnit} from '../domain/units/convert';
 import {translate} from '../locales/i18n';
 import {locate} from '../storage/shelves';
 
@@ -97,9 +98,14 @@ export const selectRecipesUsing = createSelector(
     ),
 );
 
-export const selectLastUnit = (state, {id, lastUnit}) =>
-  lastUnit ??
-  selectAllRecipeLines(state).findLast(line => line.ingredientId === id)?.unit;
+export const selectStartingUnit = (state, ingredient) =>
+  startingUnit(
+    ingredient,
+    ingredient.lastUnit ??
+      selectAllRecipeLines(state).findLast(
+        line => line.ingredientId === ingredient.id,
+      )?.unit,
+  );
 
 const childrenOf = () =>
   createSelector([page => page, (_, orderId) => orderId], (page, orderId) =>

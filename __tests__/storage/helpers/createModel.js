@@ -83,11 +83,12 @@ export const createModel = () => {
       const costs = order.lines.map(line =>
         costOf(line, model.packFor(order, line.ingredientId), order.currency),
       );
-      const suggested = costs
+      const subtotal = costs
         .reduce((total, cost) => total.add(cost ?? 0), of(0))
         .mul(order.servings)
         .div(order.baseServings)
-        .add(of(order.labourHours).mul(order.hourlyRate))
+        .add(of(order.labourHours).mul(order.hourlyRate));
+      const suggested = subtotal
         .div(of(1).sub(of(order.marginPct).div(100)))
         .round(2);
       const price =
@@ -102,6 +103,7 @@ export const createModel = () => {
         paid: paid.toString(),
         balance: price.sub(paid).toString(),
         excluded: costs.filter(cost => !cost).length,
+        isBelowCost: price.lt(subtotal) && price.lt(subtotal.round(2)),
       };
     },
   };

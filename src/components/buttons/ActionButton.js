@@ -1,7 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
+import Tappable from './Tappable';
 
 // Orange if `isMain`, else outlined. Unlike Paper's Button, its label wraps.
 const ActionButton = ({label, isMain, tone, onPress, testID}) => {
@@ -10,24 +11,21 @@ const ActionButton = ({label, isMain, tone, onPress, testID}) => {
     ? {backgroundColor: colors.primary, borderColor: colors.primary}
     : {backgroundColor: colors.surface, borderColor: colors.line};
   return (
-    <TouchableRipple
-      role="button"
-      onPress={() => onPress()}
-      style={[styles.button, look]}
-      testID={testID}>
+    <Tappable onPress={onPress} style={[styles.button, look]} testID={testID}>
       <AppText
         kind="strong"
         tone={tone ?? (isMain ? 'text' : 'link')}
         style={styles.label}>
         {label}
       </AppText>
-    </TouchableRipple>
+    </Tappable>
   );
 };
 
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TAP_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 12,

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
+import Tappable from './Tappable';
 
 // With `isChosen` set either way it is one of a set of choices.
 const ChipButton = ({label, isChosen, onPress, ...props}) => {
@@ -10,17 +11,17 @@ const ChipButton = ({label, isChosen, onPress, ...props}) => {
     ? {backgroundColor: colors.selection, borderColor: colors.link}
     : {backgroundColor: colors.surface, borderColor: colors.line};
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role={isChosen === undefined ? 'button' : 'radio'}
       aria-checked={isChosen}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
       {...props}>
       <View style={[styles.chip, look]}>
         <AppText style={styles.label}>{label}</AppText>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 };
 

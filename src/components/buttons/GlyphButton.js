@@ -1,18 +1,17 @@
 import {StyleSheet} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import Glyph from '../common/Glyph';
+import Tappable from './Tappable';
 
 const GlyphButton = ({icon, label, onPress, testID}) => (
-  <TouchableRipple
+  <Tappable
     borderless
-    role="button"
     aria-label={label}
-    onPress={() => onPress()}
+    onPress={onPress}
     style={styles.button}
     testID={testID}>
     <Glyph name={icon} size={24} />
-  </TouchableRipple>
+  </Tappable>
 );
 
 const styles = StyleSheet.create({

@@ -1,22 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
+import Tappable from './Tappable';
 
 const LinkButton = ({label, icon, tone = 'link', onPress, ...props}) => (
-  <TouchableRipple
-    role="button"
-    onPress={() => onPress()}
-    style={styles.button}
-    {...props}>
+  <Tappable onPress={onPress} style={styles.button} {...props}>
     <View style={styles.content}>
       {icon ? <Glyph name={icon} size={20} tone={tone} /> : null}
       <AppText kind="strong" tone={tone} style={styles.label}>
         {label}
       </AppText>
     </View>
-  </TouchableRipple>
+  </Tappable>
 );
 
 const styles = StyleSheet.create({

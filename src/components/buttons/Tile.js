@@ -1,7 +1,8 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
+import Tappable from './Tappable';
 
 const LEAST_WIDTH = 74;
 
@@ -10,10 +11,9 @@ const Tile = ({icon, label, isOutlined, onPress, ...props}) => {
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   return (
-    <TouchableRipple
+    <Tappable
       borderless
-      role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.tile,
         {
@@ -29,7 +29,7 @@ const Tile = ({icon, label, isOutlined, onPress, ...props}) => {
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 };
 

@@ -8,18 +8,19 @@ const FigureRow = ({
   detail,
   warning,
   isStrong,
-  kind,
+  kind = isStrong ? 'strong' : 'body',
+  valueKind = kind,
   tone,
   testID,
 }) => (
   <View>
     <View style={styles.row}>
-      <AppText kind={isStrong ? 'strong' : kind} style={styles.label}>
+      <AppText kind={kind} style={styles.label}>
         {label}
       </AppText>
       {value ? (
         <AppText
-          kind={isStrong ? 'strong' : kind}
+          kind={valueKind}
           tone={tone}
           style={styles.value}
           testID={testID}>

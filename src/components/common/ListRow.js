@@ -1,13 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {GUTTER, TAP_SIZE} from '../../constants/theme';
+import Tappable from '../buttons/Tappable';
 import AppText from './AppText';
 
-// A bold name over grey detail, with an amount on the right.
+// A bold name over grey detail, with an amount and its caption on the right.
 const ListRow = ({
   title,
   amount,
   detail,
+  caption,
   children,
   isInset,
   onPress,
@@ -15,8 +17,7 @@ const ListRow = ({
 }) => {
   const {colors} = useTheme();
   return (
-    <TouchableRipple
-      role="button"
+    <Tappable
       onPress={onPress}
       testID={testID}
       style={[
@@ -25,20 +26,27 @@ const ListRow = ({
         {backgroundColor: colors.surface, borderColor: colors.bar},
       ]}>
       <View style={styles.body}>
-        <View style={styles.top}>
-          <AppText kind="strong" style={styles.title} numberOfLines={3}>
+        <View style={styles.line}>
+          <AppText kind="strong" style={styles.lead} numberOfLines={3}>
             {title}
           </AppText>
           {amount ? <AppText style={styles.amount}>{amount}</AppText> : null}
         </View>
         {detail ? (
-          <AppText kind="detail" numberOfLines={3}>
-            {detail}
-          </AppText>
+          <View style={styles.line}>
+            <AppText kind="detail" style={styles.lead} numberOfLines={3}>
+              {detail}
+            </AppText>
+            {caption ? (
+              <AppText kind="detail" style={styles.amount}>
+                {caption}
+              </AppText>
+            ) : null}
+          </View>
         ) : null}
         {children}
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 };
 
@@ -57,8 +65,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   body: {gap: 3},
-  top: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
+  line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
+  lead: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   amount: {
     marginLeft: 'auto',
     flexShrink: 1,

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
+import Tappable from '../buttons/Tappable';
 import AppText from '../common/AppText';
+import Cluster from '../common/Cluster';
 import Glyph from '../common/Glyph';
 import FieldFrame from './FieldFrame';
 
@@ -24,27 +26,26 @@ const ChoiceRow = ({
       problem={problem}
       failedSaves={failedSaves}
       hint={hint}>
-      <TouchableRipple
-        role="button"
-        onPress={() => onPress()}
+      <Tappable
+        onPress={onPress}
         style={[
           styles.row,
           {borderColor: problem ? colors.error : colors.line},
         ]}
         testID={`field-${name}`}>
         <View style={styles.content}>
-          <AppText tone="muted" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText
-            kind={text ? 'strong' : 'body'}
-            tone="link"
-            style={styles.value}>
-            {text || t('common.choose')}
-          </AppText>
+          <Cluster style={styles.texts}>
+            <AppText tone="muted">{label}</AppText>
+            <AppText
+              kind={text ? 'strong' : 'body'}
+              tone="link"
+              style={styles.value}>
+              {text || t('common.choose')}
+            </AppText>
+          </Cluster>
           <Glyph name="chevron-right" />
         </View>
-      </TouchableRipple>
+      </Tappable>
     </FieldFrame>
   );
 };
@@ -57,8 +58,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   content: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  label: {maxWidth: '50%'},
-  value: {flex: 1, textAlign: 'right'},
+  texts: {flex: 1},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });
 
 export default ChoiceRow;

@@ -12,7 +12,6 @@ const NumberField = ({isWhole, extras, ...field}) => {
     <TextField
       keyboardType={isWhole ? 'number-pad' : 'decimal-pad'}
       autoCorrect={false}
-
       {...field}
       extras={
         readings ? (

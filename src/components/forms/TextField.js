@@ -38,10 +38,8 @@ const TextField = ({
           onContentSizeChange={input.multiline ? page.showFocused : undefined}
           activeUnderlineColor={colors.link}
           underlineColor={colors.muted}
-          style={[
-            {backgroundColor: colors.background},
-            input.multiline && styles.notes,
-          ]}
+          style={{backgroundColor: colors.background}}
+          contentStyle={input.multiline && styles.notes}
           testID={`field-${name}`}
           {...input}
         />
@@ -51,7 +49,7 @@ const TextField = ({
 };
 
 const styles = StyleSheet.create({
-  notes: {maxHeight: 180},
+  notes: {minHeight: 80, maxHeight: 180},
 });
 
 export default memo(TextField);

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
+import Tappable from '../buttons/Tappable';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
 
 const TickBox = ({label, detail, isTicked, onChange, testID}) => (
-  <TouchableRipple
+  <Tappable
     role="checkbox"
     aria-checked={isTicked}
     onPress={() => onChange(!isTicked)}
@@ -26,13 +26,13 @@ const TickBox = ({label, detail, isTicked, onChange, testID}) => (
         ) : null}
       </View>
     </View>
-  </TouchableRipple>
+  </Tappable>
 );
 
 const styles = StyleSheet.create({
   box: {minHeight: TAP_SIZE, justifyContent: 'center', paddingVertical: 4},
-  content: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  texts: {flex: 1},
+  content: {flexDirection: 'row', gap: 12},
+  texts: {flex: 1, paddingTop: 2},
 });
 
 export default TickBox;

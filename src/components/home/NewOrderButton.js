@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Surface, TouchableRipple, useTheme} from 'react-native-paper';
+import {Surface, useTheme} from 'react-native-paper';
 import {GUTTER} from '../../constants/theme';
+import Tappable from '../buttons/Tappable';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
 
@@ -10,17 +11,16 @@ const NewOrderButton = ({onPress}) => {
   const {colors} = useTheme();
   return (
     <Surface style={[styles.fab, {backgroundColor: colors.primary}]}>
-      <TouchableRipple
+      <Tappable
         borderless
-        role="button"
-        onPress={() => onPress()}
+        onPress={onPress}
         style={styles.target}
         testID="home-new-order">
         <View style={styles.content}>
           <Glyph name="plus" size={24} />
           <AppText kind="strong">{t('newTitle.order')}</AppText>
         </View>
-      </TouchableRipple>
+      </Tappable>
     </Surface>
   );
 };

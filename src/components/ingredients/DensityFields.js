@@ -55,8 +55,10 @@ const DensityFields = ({form}) => {
               testID="density-preset"
             />
           ))}
-          <AppText kind="detail">{t('density.credit')}</AppText>
         </Cluster>
+      ) : null}
+      {presets.length ? (
+        <AppText kind="detail">{t('density.credit')}</AppText>
       ) : null}
       <ChipField
         name="scoop"

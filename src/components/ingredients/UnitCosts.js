@@ -10,7 +10,6 @@ const EVERYDAY_UNITS = ['kg', 'lb', 'l', 'cup'];
 // What the pack being typed comes to, per base unit and per everyday unit.
 const UnitCosts = ({cast}) => {
   const {t} = useTranslation();
-
   const format = useFormat();
   const basis = basisOf({...cast, densityGPerMl: usable(cast.densityGPerMl)});
   if (holdsProblem(basis)) return null;

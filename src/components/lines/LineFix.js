@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
-import {exclusionOf, pricedFrom} from '../../domain/costing/lineCost';
+import {
+  exclusionOf,
+  pricedFrom,
+  swappedTo,
+} from '../../domain/costing/lineCost';
 import useVisit from '../../hooks/useVisit';
-import {selectIngredientsById} from '../../store/selectors';
+import {selectIngredientsById, selectStartingUnit} from '../../store/selectors';
 import LinkButton from '../buttons/LinkButton';
 
 // The one step that brings an excluded line nearest to counting, if any.
@@ -22,8 +26,10 @@ const LineFix = ({
 
   const swapAndEdit = async () => {
     const id = await visit(ROUTES.ingredients);
-    if (id)
-      onEdit(pricedFrom(line, selectIngredientsById(store.getState()).get(id)));
+    if (!id) return;
+    const state = store.getState();
+    const other = selectIngredientsById(state).get(id);
+    onEdit(swappedTo(line, other, selectStartingUnit(state, other)));
   };
   const swap = onSwap ?? swapAndEdit;
   const today = ingredient && pricedFrom(line, ingredient);

@@ -11,8 +11,8 @@ import LinkButton from '../buttons/LinkButton';
 import Tile from '../buttons/Tile';
 import Cluster from '../common/Cluster';
 import Section from '../common/Section';
-import PaymentTally from '../payments/PaymentTally';
 import OpenPriceChoice from '../reuse/OpenPriceChoice';
+import OrderSummary from './OrderSummary';
 import StageCard from './StageCard';
 
 // What a saved order shows above its form: its stage and where it leads.
@@ -27,21 +27,18 @@ const OrderHead = ({draft: {base, form, tally}, comparison, save}) => {
   const source = useRecord('orders', order.reusedFromId);
   const sourceCustomer = useRecord('customers', source?.customerId);
   const format = useFormat();
-  const {settlePrices} = usePriceChoice();
+  const {settlePrices} = usePriceChoice(order.id);
   const afterSaving = next => form.action(async () => (await save()) && next());
   const goTo = (route, id = order.id) => afterSaving(() => open(route, {id}));
 
   // The sheet prints the price, so that has to be settled first.
   const showSheet = afterSaving(
-    async () =>
-      (await settlePrices(order.id)) && open(ROUTES.sheet, {id: order.id}),
+    async () => (await settlePrices()) && open(ROUTES.sheet, {id: order.id}),
   );
 
   return (
     <Section>
-      {order.stage === 'cancelled' ? (
-        <PaymentTally tally={tally} currency={order.currency} />
-      ) : null}
+      <OrderSummary order={order} tally={tally} />
       <StageCard order={order} form={form} afterSaving={afterSaving} />
       <Cluster style={styles.tiles}>
         <Tile
@@ -62,7 +59,6 @@ const OrderHead = ({draft: {base, form, tally}, comparison, save}) => {
           isOutlined
           icon="repeat"
           label={t('order.reuse')}
-
           onPress={goTo(ROUTES.reuse)}
           testID="order-reuse"
         />

@@ -1,24 +1,15 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {STORED_ZERO} from '../../domain/numbers/exact';
-import {isFinished} from '../../domain/orders/stages';
-import {isOverdue} from '../../domain/orders/standing';
+import {standingOf} from '../../domain/orders/standing';
 import useFormat from '../../hooks/useFormat';
 import {selectCustomersById} from '../../store/selectors';
 import AppText from '../common/AppText';
 import Cluster from '../common/Cluster';
 import ListRow from '../common/ListRow';
+import DueText from './DueText';
+import OrderFlags from './OrderFlags';
 import StagePill from './StagePill';
-
-const standingOf = ({stage, remembered}) => {
-  if (stage === 'cancelled') return ['kept', remembered.paid];
-  return [
-    remembered.balance === STORED_ZERO ? 'settled' : 'balance',
-    remembered.balance,
-  ];
-};
 
 // `showsCake` adds what was made and charged, for choosing among past orders.
 const OrderRow = ({record, now, isInset, showsCake, onPress}) => {
@@ -27,28 +18,22 @@ const OrderRow = ({record, now, isInset, showsCake, onPress}) => {
   const customer = useSelector(state =>
     selectCustomersById(state).get(record.customerId),
   );
-  const [standing, amount] = standingOf(record);
-  const count = record.remembered.excluded;
-  const warnings = [
-    now && isOverdue(record, now) && t('home.overdue'),
-    count > 0 && t('cost.excluded', {count}),
-    record.remembered.isBelowCost &&
-      !isFinished(record.stage) &&
-      t('cautionInBrief.below'),
-  ];
+  const {name, amount} = standingOf(record);
+  const {price} = record.remembered;
 
   return (
     <ListRow
       title={record.title}
       amount={format.balance(amount, record.currency)}
-      detail={`${customer?.name} · ${format.dueAt(record.dueAt)}`}
+      detail={customer?.name}
+      caption={t(`standing.${name}`)}
       isInset={isInset}
       onPress={() => onPress(record)}
       testID="order-row">
       {showsCake ? (
         <AppText kind="detail" numberOfLines={2}>
           {[
-            format.money(record.remembered.price, record.currency),
+            ...(price === amount ? [] : [format.money(price, record.currency)]),
             format.servings(record.servings),
             ...record.parts.map(part => part.name),
           ].join(' · ')}
@@ -56,22 +41,11 @@ const OrderRow = ({record, now, isInset, showsCake, onPress}) => {
       ) : null}
       <Cluster>
         <StagePill stage={record.stage} />
-        {warnings.filter(Boolean).map(text => (
-          <AppText key={text} kind="detail" tone="error" style={styles.warning}>
-            {text}
-          </AppText>
-        ))}
-        <AppText kind="detail" style={styles.standing}>
-          {t(`standing.${standing}`)}
-        </AppText>
+        <DueText order={record} now={now} />
       </Cluster>
+      <OrderFlags order={record} />
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  warning: {fontWeight: 'bold'},
-  standing: {marginLeft: 'auto'},
-});
 
 export default memo(OrderRow);

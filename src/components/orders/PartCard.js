@@ -80,7 +80,7 @@ const PartCard = ({draft, at, setting, editor, snapshots}) => {
           value={ownServings.value ?? ''}
           autoFocus={isSizing}
           label={t('field.ownServings')}
-          hint={t('part.followsOrder')}
+          hint={t(ownServings.value ? 'part.scalesAlone' : 'part.followsOrder')}
         />
       ) : null}
       {isOpen ? (

@@ -1,5 +1,7 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
+import {Divider} from 'react-native-paper';
 import {describeSheet} from '../../domain/sheet/describeSheet';
 import {paperFor, sheetHtml} from '../../domain/sheet/sheetHtml';
 import useAction from '../../hooks/useAction';
@@ -9,6 +11,7 @@ import useRecord from '../../hooks/useRecord';
 import {savePdf, sharePdf} from '../../services/pdfFiles';
 import ActionButton from '../buttons/ActionButton';
 import AppText from '../common/AppText';
+import FigureRow from '../common/FigureRow';
 import FigureRows from '../common/FigureRows';
 import Footer from '../common/Footer';
 import Page from '../common/Page';
@@ -54,7 +57,12 @@ const SheetPreview = ({whole}) => {
         </Section>
         {sheet.parts.map(({name, servings, lines}, at) => (
           <Section key={at} title={`${name} · ${servings}`}>
-            <FigureRows rows={lines} />
+            {lines.map((line, place) => (
+              <Fragment key={place}>
+                <Divider />
+                <FigureRow {...line} valueKind="strong" />
+              </Fragment>
+            ))}
           </Section>
         ))}
         {sheet.notes ? (

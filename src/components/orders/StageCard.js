@@ -8,8 +8,9 @@ import {selectSession} from '../../store/selectors';
 import ActionButton from '../buttons/ActionButton';
 import LinkButton from '../buttons/LinkButton';
 import Cluster from '../common/Cluster';
-import StagePill from './StagePill';
 import StageTimeline from './StageTimeline';
+
+const LINK_ICONS = {back: 'arrow-left', cancel: 'cancel', undo: 'undo'};
 
 // `afterSaving` wraps an action so that the form's edits are saved first.
 const StageCard = ({order, form, afterSaving}) => {
@@ -17,55 +18,42 @@ const StageCard = ({order, form, afterSaving}) => {
   const dispatch = useDispatch();
   const move = useStageMoves(order.id);
   const undo = useSelector(state => selectSession(state).undo);
-  const {advance, back, cancel, reopen} = movesFrom(order.stage);
-  const moveTo = stage => afterSaving(() => move(stage));
+  const moves = movesFrom(order.stage);
+  const moveBy = name => afterSaving(() => move(moves[name]));
+  const forward = ['advance', 'reopen'].find(name => moves[name]);
+  const canUndo = undo?.order.id === order.id && !form.hasChanges;
+  const links = [
+    ...['back', 'cancel'].filter(name => moves[name]),
+    ...(canUndo ? ['undo'] : []),
+  ];
 
   return (
     <>
-      <Cluster style={styles.spread}>
-        <StagePill stage={order.stage} testID="order-stage" />
-        {undo?.order.id === order.id && !form.hasChanges ? (
-          <LinkButton
-            icon="undo"
-            label={t('stageAction.undo')}
-            onPress={form.action(() => dispatch(undoMove()))}
-            testID="order-undo"
-          />
-        ) : null}
-      </Cluster>
-      {reopen ? null : <StageTimeline stage={order.stage} />}
-      {advance ? (
+      {moves.reopen ? null : <StageTimeline stage={order.stage} />}
+      {forward ? (
         <ActionButton
-          label={t('stageAction.advance', {stage: t(`stage.${advance}`)})}
-          onPress={moveTo(advance)}
-          testID="order-advance"
+          label={t(`stageAction.${forward}`, {
+            stage: t(`stage.${moves[forward]}`),
+          })}
+          onPress={moveBy(forward)}
+          testID={`order-${forward}`}
         />
       ) : null}
-      {reopen ? (
-        <ActionButton
-          label={t('stageAction.reopen')}
-          onPress={moveTo(reopen)}
-          testID="order-reopen"
-        />
-      ) : null}
-      {back || cancel ? (
-        <Cluster style={[styles.spread, styles.links]}>
-          {back ? (
+      {links.length ? (
+        <Cluster style={styles.links}>
+          {links.map(name => (
             <LinkButton
-              icon="arrow-left"
-              label={t('stageAction.back')}
-              onPress={moveTo(back)}
-              testID="order-back"
+              key={name}
+              icon={LINK_ICONS[name]}
+              label={t(`stageAction.${name}`)}
+              onPress={
+                name === 'undo'
+                  ? form.action(() => dispatch(undoMove()))
+                  : moveBy(name)
+              }
+              testID={`order-${name}`}
             />
-          ) : null}
-          {cancel ? (
-            <LinkButton
-              icon="cancel"
-              label={t('stageAction.cancel')}
-              onPress={moveTo(cancel)}
-              testID="order-cancel"
-            />
-          ) : null}
+          ))}
         </Cluster>
       ) : null}
     </>
@@ -73,8 +61,12 @@ const StageCard = ({order, form, afterSaving}) => {
 };
 
 const styles = StyleSheet.create({
-  spread: {justifyContent: 'space-between', minHeight: 48, marginVertical: -8},
-  links: {marginTop: -4},
+  links: {
+    columnGap: 0,
+    justifyContent: 'space-between',
+    marginTop: -4,
+    marginBottom: -8,
+  },
 });
 
 export default StageCard;

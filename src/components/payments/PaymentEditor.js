@@ -149,6 +149,12 @@ const PaymentEditor = ({whole, paymentId}) => {
             form={form}
             label={t('payment.delete')}
             name={`${t(`paymentKind.${saved.kind}`)}, ${money(saved.amount)}`}
+            text={
+              figures.paid.lt(0) &&
+              t('payment.deleteLeavesRefunds', {
+                amount: money(figures.paid.neg()),
+              })
+            }
             command={removePayment(saved)}
           />
         </Section>

@@ -23,7 +23,7 @@ const PaymentLedger = ({whole}) => {
   const format = useFormat();
   const open = useOpen();
   const action = useAction();
-  const {settlePrices} = usePriceChoice();
+  const {settlePrices} = usePriceChoice(whole.order.id);
   const {order, lines, payments} = whole;
   const {currency} = order;
   const {price, paid, balance} = priceOrder(order, lines, payments);
@@ -31,7 +31,7 @@ const PaymentLedger = ({whole}) => {
 
   // The first payment offers to hold the price, so that has to be settled first.
   const add = action(async () => {
-    if (payments.length || (await settlePrices(order.id)))
+    if (payments.length || (await settlePrices()))
       open(ROUTES.payment, {orderId: order.id});
   });
 

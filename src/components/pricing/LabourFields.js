@@ -38,7 +38,7 @@ const LabourFields = ({draft}) => {
         <FigureRow
           isStrong
           label={t('items.totalHours')}
-          value={format.number(hoursOf(order))}
+          value={format.hoursField(hoursOf(order))}
           testID="labour-hours"
         />
       ) : null}

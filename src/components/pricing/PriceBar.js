@@ -9,6 +9,8 @@ import GlyphButton from '../buttons/GlyphButton';
 import AppText from '../common/AppText';
 import WarningStrip from '../common/WarningStrip';
 
+const BRIEFS_SHOWN = 2;
+
 // The price used, its cautions in brief, and the form's main button. Without
 // `figures` there is no price, and `reason` says why.
 const PriceBar = ({
@@ -25,32 +27,32 @@ const PriceBar = ({
   const format = useFormat();
   const money = value => format.money(value, order.currency);
 
-  const caption = () => {
-    if (order.agreedPrice === null) return t('cost.suggested');
-    return isUnderSuggestion(order, figures)
-      ? t('order.agreedUnder', {suggested: money(figures.suggested)})
-      : t('field.agreedPrice');
-  };
+  const captionKey = order?.agreedPrice
+    ? 'field.agreedPrice'
+    : 'cost.suggested';
+  const briefs = cautions
+    .slice(0, BRIEFS_SHOWN)
+    .map(({name, count}) => t(`cautionInBrief.${name}`, {count}));
+  const unshown = cautions.length - briefs.length;
+  if (unshown) briefs.push(t('cautionInBrief.more', {count: unshown}));
 
   return (
     <>
       {cautions.length ? (
         <WarningStrip
           isGrave={cautions[0].isGrave}
-          text={cautions
-            .map(({name, count}) => t(`cautionInBrief.${name}`, {count}))
-            .join(' · ')}
+          text={briefs.join(' · ')}
           testID="price-warnings"
         />
       ) : null}
       <View style={[styles.bar, {backgroundColor: colors.bar}]}>
-        <View style={styles.price}>
+        <View style={figures ? styles.price : styles.reason}>
           <AppText
             kind="detail"
             tone="text"
             maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             testID="price-caption">
-            {figures ? caption() : reason}
+            {figures ? t(captionKey) : reason}
           </AppText>
           <AppText
             kind="figure"
@@ -58,22 +60,33 @@ const PriceBar = ({
             testID="price-used">
             {figures ? money(figures.price) : t('common.noFigure')}
           </AppText>
+          {figures && isUnderSuggestion(order, figures) ? (
+            <AppText
+              kind="detail"
+              tone="link"
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              testID="price-suggested">
+              {t('order.suggestedIs', {price: money(figures.suggested)})}
+            </AppText>
+          ) : null}
         </View>
-        {onShowCautions ? (
-          <GlyphButton
-            icon="alert-circle-outline"
-            label={t('order.showCautions')}
-            onPress={onShowCautions}
-            testID="price-show-warnings"
-          />
-        ) : null}
-        <View style={styles.save}>
-          <ActionButton
-            isMain
-            label={label}
-            onPress={onSave}
-            testID="form-save"
-          />
+        <View style={styles.buttons}>
+          {onShowCautions ? (
+            <GlyphButton
+              icon="alert-circle-outline"
+              label={t('order.showCautions')}
+              onPress={onShowCautions}
+              testID="price-show-warnings"
+            />
+          ) : null}
+          <View style={styles.save}>
+            <ActionButton
+              isMain
+              label={label}
+              onPress={onSave}
+              testID="form-save"
+            />
+          </View>
         </View>
       </View>
     </>
@@ -83,12 +96,15 @@ const PriceBar = ({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  price: {flex: 1},
+  price: {flexShrink: 1},
+  reason: {flex: 1},
+  buttons: {flexDirection: 'row', marginLeft: 'auto', gap: 4},
   save: {minWidth: 96},
 });
 

@@ -1,8 +1,7 @@
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {PromptsContext} from '../../hooks/usePrompts';
 import QuestionDialog from './QuestionDialog';
-import TapShield from './TapShield';
 import Toast from './Toast';
 
 let lastKey = 0;
@@ -12,17 +11,12 @@ const PromptsProvider = ({children}) => {
   const [questions, setQuestions] = useState([]);
   const [note, setNote] = useState(null);
 
-  const tapShield = useRef(null);
-
   const prompts = useMemo(() => {
-    const shield = () => tapShield.current.raise();
     const ask = question =>
       new Promise(resolve => {
         Keyboard.dismiss();
-        shield();
         const key = ++lastKey;
         const onAnswer = answer => {
-          shield();
           setQuestions(waiting => waiting.filter(other => other.key !== key));
           resolve(answer);
         };
@@ -33,7 +27,6 @@ const PromptsProvider = ({children}) => {
       });
     return {
       ask,
-      shield,
       confirm: async question => (await ask(question)) === 'confirm',
       toast: text => setNote({key: ++lastKey, text}),
     };
@@ -42,19 +35,15 @@ const PromptsProvider = ({children}) => {
   const [first] = questions;
   return (
     <PromptsContext value={prompts}>
-      <TapShield ref={tapShield}>
-        <View
-          collapsable={false}
-          importantForAccessibility={first ? 'no-hide-descendants' : 'auto'}
-          onTouchStart={() => setNote(null)}
-          style={styles.fill}>
-          {children}
-        </View>
-        {note ? (
-          <Toast key={note.key} text={note.text} onDone={setNote} />
-        ) : null}
-        {first ? <QuestionDialog key={first.key} {...first.props} /> : null}
-      </TapShield>
+      <View
+        collapsable={false}
+        importantForAccessibility={first ? 'no-hide-descendants' : 'auto'}
+        onTouchStart={() => setNote(null)}
+        style={styles.fill}>
+        {children}
+      </View>
+      {note ? <Toast key={note.key} text={note.text} onDone={setNote} /> : null}
+      {first ? <QuestionDialog key={first.key} {...first.props} /> : null}
     </PromptsContext>
   );
 };

@@ -8,7 +8,7 @@ import Cautions from '../pricing/Cautions';
 import DialogFrame from './DialogFrame';
 
 // `confirm`, `other` and `cancel` are button labels. A null `cancel` leaves just OK.
-// Where confirming `isGrave`, the safer button is the prominent one.
+// `main` names the prominent one, which is the safer where confirming `isGrave`.
 const QuestionDialog = ({
   title,
   text,
@@ -19,6 +19,7 @@ const QuestionDialog = ({
   confirm,
   other,
   cancel,
+  main = isGrave ? (other ? 'other' : 'cancel') : 'confirm',
   onAnswer,
 }) => {
   const {t} = useTranslation();
@@ -27,7 +28,7 @@ const QuestionDialog = ({
   const button = (answer, label) =>
     label ? (
       <ActionButton
-        isMain={answer === (isGrave ? (other ? 'other' : 'cancel') : 'confirm')}
+        isMain={answer === main}
         tone={isGrave && answer === 'confirm' ? 'error' : undefined}
         label={label}
         onPress={() => onAnswer(answer)}
@@ -48,7 +49,6 @@ const QuestionDialog = ({
       }>
       {text ? <AppText>{text}</AppText> : null}
       <FigureRows rows={rows} />
-      <Cautions cautions={cautions} />
       {tick ? (
         <TickBox
           label={tick.label}
@@ -61,6 +61,7 @@ const QuestionDialog = ({
           testID="dialog-tick"
         />
       ) : null}
+      <Cautions cautions={cautions} />
     </DialogFrame>
   );
 };

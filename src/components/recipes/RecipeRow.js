@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {countExcluded} from '../../domain/costing/describeLine';
-import {costByCurrency} from '../../domain/costing/lineCost';
+import {costByCurrency, countExcluded} from '../../domain/costing/lineCost';
 import useFormat from '../../hooks/useFormat';
 import {selectPricedRecipeLines} from '../../store/selectors';
 import AppText from '../common/AppText';

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {choosePrices} from '../../store/commands/orders';
+import usePriceChoice from '../../hooks/usePriceChoice';
 import ActionButton from '../buttons/ActionButton';
 import PriceComparison from './PriceComparison';
 
 // Stays on a reused order until she chooses which prices it has.
 const OpenPriceChoice = ({order, comparison, afterSaving}) => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const choose = choice =>
-    afterSaving(() => dispatch(choosePrices(order.id, choice)));
+  const {takePrices} = usePriceChoice(order.id);
+  const choose = prices => afterSaving(() => takePrices(prices));
   return (
     <PriceComparison comparison={comparison} currency={order.currency}>
       <ActionButton

@@ -40,8 +40,9 @@ const ReuseEditor = ({source, sourceLines, given}) => {
   const cautions = useCautions()(cake, figures);
 
   const create = form.onSave(async ({customerId, title, dueAt, prices}) => {
-    const isOutgrown =
-      (isResized || prices === 'today') && isUnderSuggestion(order, figures);
+    const isOutgrown = isResized
+      ? order.agreedPrice !== null
+      : prices === 'today' && isUnderSuggestion(order, figures);
     const agreedPrice = isOutgrown
       ? await askAboutPrice(order, figures, source.servings)
       : order.agreedPrice;

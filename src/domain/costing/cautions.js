@@ -1,6 +1,8 @@
-import {exact, isZero} from '../numbers/exact';
+import {exact, isZero, sum} from '../numbers/exact';
 import {hasLivePrices, isFinished} from '../orders/stages';
 import {isBelowCost} from './earnings';
+import {exclusionOf} from './lineCost';
+import {hasOwnSizes, servingsOf} from './orderPrice';
 
 // The ways in which a price may be too low without her knowing, gravest first.
 // Each is {name, isGrave, …what its text needs}.
@@ -11,8 +13,11 @@ export const cautionsAbout = ({order, lines}, figures, ingredientsById) => {
   const empty = order.parts.filter(
     (_, at) => !lines.some(line => line.part === at),
   );
+  const made = sum(order.parts.map(part => servingsOf(part, order.servings)));
   const orphans = lines.filter(
-    line => line.basis && !ingredientsById.has(line.ingredientId),
+    line =>
+      !ingredientsById.has(line.ingredientId) &&
+      !exclusionOf(line, order.currency),
   );
   return [
     figures.excluded.length > 0 && {
@@ -30,15 +35,15 @@ export const cautionsAbout = ({order, lines}, figures, ingredientsById) => {
       isGrave: true,
       names: empty.map(part => part.name),
     },
+    isOpen &&
+      made.lt(order.servings) && {name: 'short', isGrave: true, from: made},
     isZero(figures.labour) && {name: 'unpaid'},
     isOpen &&
-      hasFixedCosts &&
+      (hasFixedCosts || hasOwnSizes(order)) &&
       order.reviewedServings !== null && {
         name: 'resized',
         from: order.reviewedServings,
-        context: order.parts.some(part => part.servings)
-          ? 'ownSizes'
-          : undefined,
+        context: hasOwnSizes(order) ? 'ownSizes' : undefined,
       },
     hasLivePrices(order.stage) &&
       orphans.length > 0 && {

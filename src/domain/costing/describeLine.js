@@ -49,7 +49,3 @@ export const describeLine = (
     warning: exclusion && exclusionText(line, exclusion, format, t),
   };
 };
-
-// How many of a recipe's lines do not convert.
-export const countExcluded = pricedLines =>
-  pricedLines.filter(line => exclusionOf(line, line.costCurrency)).length;

@@ -48,14 +48,27 @@ export const pricedFrom = (line, ingredient) => ({
   basis: basisOf(ingredient),
 });
 
+// 250 g of one thing must not turn into 250 pieces of another, so such a swap
+// leaves the amount to be typed again, in `unit`.
+export const swappedTo = (line, ingredient, unit) =>
+  pricedFrom(
+    obstacleBetween(line.unit, ingredient.packUnit, null) === 'otherFamily'
+      ? {...line, amount: null, exactAmount: null, unit}
+      : line,
+    ingredient,
+  );
+
+// A recipe's lines are each costed in their own currency.
+const converts = line => !exclusionOf(line, line.costCurrency);
+
+export const countExcluded = pricedLines =>
+  pricedLines.filter(line => !converts(line)).length;
+
 // A recipe's cost at `scale` times its base servings, one total per currency.
 export const costByCurrency = (pricedLines, scale = ONE) =>
-  [
-    ...bucketBy(
-      pricedLines.filter(line => !exclusionOf(line, line.costCurrency)),
-      line => line.costCurrency,
-    ),
-  ].map(([currency, lines]) => {
-    const costs = lines.map(line => baseCostOf(line, currency).mul(scale));
-    return {currency, costs, total: sum(costs)};
-  });
+  [...bucketBy(pricedLines.filter(converts), line => line.costCurrency)].map(
+    ([currency, lines]) => {
+      const costs = lines.map(line => baseCostOf(line, currency).mul(scale));
+      return {currency, costs, total: sum(costs)};
+    },
+  );

@@ -7,6 +7,8 @@ import {baseCostOf} from './lineCost';
 export const servingsOf = (part, orderServings) =>
   exact(part.servings ?? orderServings);
 
+export const hasOwnSizes = order => order.parts.some(part => part.servings);
+
 export const scaleOf = (part, orderServings) =>
   servingsOf(part, orderServings).div(part.baseServings);
 
@@ -20,14 +22,6 @@ export const tallyPayments = payments => {
   return {received, refunded, paid: received.sub(refunded)};
 };
 
-// Each pack size lengthens the sum's denominator, and every addition reduces the
-// result. Adding in halves keeps all but the last few additions short.
-const sumInHalves = costs => {
-  if (costs.length < 4) return sum(costs);
-  const half = Math.floor(costs.length / 2);
-  return sumInHalves(costs.slice(0, half)).add(sumInHalves(costs.slice(half)));
-};
-
 // The slow half of pricing, which only the lines and the currency can change:
 // each part's cost at its base servings.
 export const costLines = (lines, currency) => {
@@ -38,7 +32,7 @@ export const costLines = (lines, currency) => {
     if (cost) (costsByPart[line.part] ??= []).push(cost);
     else excluded.push(line);
   }
-  return {partSums: costsByPart.map(sumInHalves), excluded};
+  return {partSums: costsByPart.map(sum), excluded};
 };
 
 // The quick half, which can follow every keystroke. All figures are exact but
@@ -47,7 +41,7 @@ export const priceCostedOrder = (order, {partSums, excluded}, paid = ZERO) => {
   const partCosts = order.parts.map((part, at) =>
     (partSums[at] ?? ZERO).mul(scaleOf(part, order.servings)),
   );
-  const ingredients = sumInHalves(partCosts);
+  const ingredients = sum(partCosts);
   const labour = hoursOf(order).mul(exact(order.hourlyRate));
   const decoration = exact(order.decorationCost);
   const overhead = exact(order.overheadCost);

@@ -37,7 +37,7 @@ const PRICED_FIELDS = [
   'ordersPerMonth',
 ];
 
-export const orderSchema = (locale, {currency}, saved) => {
+export const orderSchema = (locale, {currency, monthlyCosts}, saved) => {
   const {rules} = RECORDS.orders;
   const cost = rule =>
     numberField(rule, locale, {currency, empty: STORED_ZERO});
@@ -79,7 +79,10 @@ export const orderSchema = (locale, {currency}, saved) => {
     // These three only fill other fields, and are not saved.
     pricePerServing: numberField(optional(decimal), locale, {currency}),
     monthlyCosts: numberField(optional(decimal), locale, {currency}),
-    ordersPerMonth: numberField(optional(positiveDecimal), locale),
+    ordersPerMonth: numberField(
+      monthlyCosts.trim() ? positiveDecimal : optional(positiveDecimal),
+      locale,
+    ),
   });
 };
 
@@ -124,6 +127,16 @@ export const orderFormValues = (order, format) => {
     ordersPerMonth: '',
   };
 };
+
+// Changes when the hours or the decoration do, and not when they are only listed
+// or named.
+export const fixedCostsKey = cast =>
+  JSON.stringify(
+    [
+      [cast.labourHours, ...cast.labourItems.map(item => item.hours)],
+      [cast.decorationCost, ...cast.decorationItems.map(item => item.cost)],
+    ].map(amounts => amounts.filter(amount => amount !== STORED_ZERO)),
+  );
 
 export const unreadablePricedField = cast =>
   PRICED_FIELDS.find(name => holdsProblem(cast[name]));

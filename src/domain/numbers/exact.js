@@ -22,8 +22,13 @@ export const exact = value => {
       );
 };
 
-export const sum = values =>
-  values.length ? values.reduce((total, value) => total.add(value)) : ZERO;
+// Each pack size lengthens a sum's denominator, and every addition reduces the
+// result. Adding in halves keeps all but the last few additions short.
+export const sum = values => {
+  if (values.length < 2) return values[0] ?? ZERO;
+  const half = Math.floor(values.length / 2);
+  return sum(values.slice(0, half)).add(sum(values.slice(half)));
+};
 
 export const isZero = value => value.n === 0n;
 export const isNegative = value => value.s < 0n && !isZero(value);

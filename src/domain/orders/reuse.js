@@ -51,12 +51,6 @@ export const withTodaysPrices = (
   order: {
     ...order,
     hourlyRate: todaysRate(order, settings),
-    awaitsPriceChoice: false,
   },
   lines: atTodaysPrices(lines, ingredientsById),
-});
-
-export const withOldPrices = ({order, lines}) => ({
-  order: {...order, awaitsPriceChoice: false},
-  lines,
 });

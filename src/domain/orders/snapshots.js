@@ -97,6 +97,16 @@ export const recipeDifferences = (
     }));
 };
 
+// `wanted` cut to length, and numbered if one of `peers` already has it.
+export const freeName = (wanted, peers, count = 1) => {
+  const ending = count > 1 ? ` ${count}` : '';
+  const name =
+    [...wanted].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
+  return peers.some(peer => peer.name === name)
+    ? freeName(wanted, peers, count + 1)
+    : name;
+};
+
 // A new recipe with a part's lines, and the deleted ingredients that it needs,
 // made again from the prices that the lines remember. One that she has since
 // added again under the same name is used instead.
@@ -125,7 +135,7 @@ export const recipeFromPart = (name, part, partLines, ingredientsById) => {
   return {
     recipe: {
       id: newId(),
-      name: [...name].slice(0, MAX_NAME_LENGTH).join(''),
+      name,
       baseServings: part.baseServings,
     },
     lines: partLines.map(line => ({

@@ -1,6 +1,8 @@
 import {bucketBy} from '../collections';
 import {isBelowCost} from '../costing/earnings';
+import {daysBetween} from '../dates';
 import {exact, STORED_ZERO, storedText, sum} from '../numbers/exact';
+import {payable} from '../numbers/money';
 import {isFinished} from './stages';
 
 // Lists read these remembered figures, so they never load or cost a line.
@@ -20,9 +22,25 @@ export const isCurrent = order =>
     ? hasBalanceDue(order)
     : order.stage !== 'cancelled';
 
-// `now` is a wall-clock time, like `dueAt`, so the two compare as text.
-export const isOverdue = (order, now) =>
-  !isFinished(order.stage) && order.dueAt < now;
+// The one amount that says most about an order, and what to call it.
+export const standingOf = ({stage, remembered: {paid, balance}}) => {
+  if (stage === 'cancelled') return {name: 'kept', amount: paid};
+  if (balance === STORED_ZERO) {
+    return stage === 'delivered' && paid !== STORED_ZERO
+      ? {name: 'paidInFull', amount: paid}
+      : {name: 'settled', amount: balance};
+  }
+  const isQuote = stage === 'enquiry' && paid === STORED_ZERO;
+  return {name: isQuote ? 'quoted' : 'balance', amount: balance};
+};
+
+// 'overdue', 'today', 'tomorrow' or null. `now` is a wall-clock time, like
+// `dueAt`, so the two compare as text.
+export const urgencyOf = ({stage, dueAt}, now) => {
+  if (isFinished(stage)) return null;
+  if (dueAt < now) return 'overdue';
+  return ['today', 'tomorrow'][daysBetween(now, dueAt)] ?? null;
+};
 
 // Enquiries are quotes, not money owed, and no overpayment offsets a debt.
 export const totalsByCurrency = orders =>
@@ -30,7 +48,11 @@ export const totalsByCurrency = orders =>
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([currency, group]) => {
       const totalOf = (figure, wanted) =>
-        sum(group.filter(wanted).map(order => exact(order.remembered[figure])));
+        sum(
+          group
+            .filter(wanted)
+            .map(order => payable(exact(order.remembered[figure]), currency)),
+        );
       return {
         currency,
         owed: totalOf(

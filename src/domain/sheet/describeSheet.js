@@ -1,5 +1,6 @@
 import {amountOf} from '../costing/lineCost';
 import {priceOrder, scaleOf, servingsOf} from '../costing/orderPrice';
+import {payable} from '../numbers/money';
 import {linesOfPart} from '../orders/snapshots';
 
 // The production sheet as plain text, for the screen and the PDF alike. It goes
@@ -34,7 +35,10 @@ export const describeSheet = (
     })),
     notes: order.notes.trim() ? fact('notes', order.notes) : null,
     money: [
-      fact('price', format.money(price, order.currency)),
+      fact(
+        'price',
+        format.money(payable(price, order.currency), order.currency),
+      ),
       fact('paid', format.money(paid, order.currency)),
       fact('balance', format.balance(balance, order.currency)),
     ],

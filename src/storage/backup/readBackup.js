@@ -29,6 +29,8 @@ const parseFile = text => {
     throw new Problem('notJson');
   }
   if (file?.format !== BACKUP_MARKER) throw new Problem('noMarker');
+  // Decoding leaves this mark for bytes that are not UTF-8. An export escapes it.
+  if (text.includes('\ufffd')) throw new Problem('notUtf8');
   const version = attempt(() => wholeNumber(file.schemaVersion));
   if (isProblem(version) || version < 1) throw new Problem('noVersion');
   if (version > SCHEMA_VERSION) throw new Problem('newerBackup');

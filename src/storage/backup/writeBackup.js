@@ -17,9 +17,11 @@ export const writeBackup = async ({settings, pages, lacks}, append, pace) => {
   let bytes = 0;
   let pending = '';
   const flush = async () => {
-    bytes += utf8Length(pending);
+    // A restore takes a bare replacement mark for damaged text.
+    const text = pending.replace(/\ufffd/g, '\\ufffd');
+    bytes += utf8Length(text);
     checkFileSize(bytes);
-    await append(pending);
+    await append(text);
     pending = '';
   };
 

@@ -9,7 +9,7 @@ import {
   withRememberedFigures,
   withSummaries,
 } from '../../domain/orders/orderRecord';
-import {withOldPrices, withTodaysPrices} from '../../domain/orders/reuse';
+import {withTodaysPrices} from '../../domain/orders/reuse';
 import {hasLivePrices, movesFrom} from '../../domain/orders/stages';
 import Problem from '../../domain/Problem';
 import {RECORDS} from '../../domain/rules/recordRules';
@@ -102,16 +102,20 @@ export const removeOrder = id =>
     change: ({shelves}) => withoutRecord(shelves, 'orders', id),
   });
 
-const withPriceChoice = (saved, state, choice) =>
-  choice === 'today' && hasLivePrices(saved.order.stage)
-    ? withTodaysPrices(
-        saved,
-        selectIngredientsById(state),
-        selectSettings(state),
-      )
-    : withOldPrices(saved);
+// A choice is {prices: 'today' or 'old'}, with an `agreedPrice` if that changes too.
+export const withPriceChoice = (saved, state, choice) => {
+  const {prices, agreedPrice = saved.order.agreedPrice} = choice;
+  const {order, lines} =
+    prices === 'today' && hasLivePrices(saved.order.stage)
+      ? withTodaysPrices(
+          saved,
+          selectIngredientsById(state),
+          selectSettings(state),
+        )
+      : saved;
+  return {order: {...order, agreedPrice, awaitsPriceChoice: false}, lines};
+};
 
-// `choice` is 'today' or 'old'.
 export const choosePrices = (id, choice) =>
   changeOrder(id, (saved, state) => withPriceChoice(saved, state, choice));
 

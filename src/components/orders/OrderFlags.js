@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {hasLivePrices, isFinished} from '../../domain/orders/stages';
+import useWholeOrder from '../../hooks/useWholeOrder';
+import {selectOpenPriceChoice} from '../../store/selectors';
+import AppText from '../common/AppText';
+
+const Flags = ({order: {stage, remembered}, hasOldPrices}) => {
+  const {t} = useTranslation();
+  const texts = [
+    remembered.excluded > 0 && t('cost.excluded', {count: remembered.excluded}),
+    remembered.isBelowCost && !isFinished(stage) && t('cautionInBrief.below'),
+    hasOldPrices && t('cautionInBrief.oldPrices'),
+  ].filter(Boolean);
+  return texts.length ? (
+    <AppText kind="detail" tone="error">
+      {texts.join(' · ')}
+    </AppText>
+  ) : null;
+};
+
+// Only the lines can tell whether today's prices still differ.
+const FlagsOfReuse = ({order}) => {
+  const {whole} = useWholeOrder(order.id);
+  const hasOldPrices = useSelector(state =>
+    Boolean(whole && selectOpenPriceChoice(state, whole.order, whole.lines)),
+  );
+  return <Flags order={order} hasOldPrices={hasOldPrices} />;
+};
+
+// The ways in which the price of an order in a list may be too low.
+const OrderFlags = ({order}) =>
+  order.awaitsPriceChoice && hasLivePrices(order.stage) ? (
+    <FlagsOfReuse order={order} />
+  ) : (
+    <Flags order={order} />
+  );
+
+export default OrderFlags;
