@@ -50,7 +50,8 @@ const OrderEditor = ({base, isNew}) => {
         <PriceBar
           order={order}
           figures={figures}
-          cautions={comparison ? [...cautions, {name: 'oldPrices'}] : cautions}
+          cautions={cautions}
+          hasOldPrices={Boolean(comparison)}
           reason={
             cake.parts.length && unreadable
               ? t('order.needsField', {field: t(`field.${unreadable}`)})

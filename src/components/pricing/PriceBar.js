@@ -17,6 +17,7 @@ const PriceBar = ({
   order,
   figures,
   cautions,
+  hasOldPrices,
   reason,
   label,
   onShowCautions,
@@ -30,17 +31,18 @@ const PriceBar = ({
   const captionKey = order?.agreedPrice
     ? 'field.agreedPrice'
     : 'cost.suggested';
-  const briefs = cautions
+  const all = hasOldPrices ? [...cautions, {name: 'oldPrices'}] : cautions;
+  const briefs = all
     .slice(0, BRIEFS_SHOWN)
     .map(({name, count}) => t(`cautionInBrief.${name}`, {count}));
-  const unshown = cautions.length - briefs.length;
+  const unshown = all.length - briefs.length;
   if (unshown) briefs.push(t('cautionInBrief.more', {count: unshown}));
 
   return (
     <>
-      {cautions.length ? (
+      {all.length ? (
         <WarningStrip
-          isGrave={cautions[0].isGrave}
+          isGrave={all[0].isGrave}
           text={briefs.join(' · ')}
           testID="price-warnings"
         />

@@ -71,6 +71,7 @@ const ReuseEditor = ({source, sourceLines, given}) => {
           order={order}
           figures={figures}
           cautions={cautions}
+          hasOldPrices={order.awaitsPriceChoice}
           label={t('reuse.create')}
           onSave={create}
         />
