@@ -78,4 +78,4 @@ const openPreview = async (chromiumFlags = []) => {
   };
 };
 
-module.exports = {findChromium, openPreview};
+module.exports = {openPreview};
