@@ -21,7 +21,7 @@
       android:largeHeap="true"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false">
       <!-- Sentry's native reports bypass the app's filter and describe the device. -->
       <meta-data android:name="io.sentry.anr.enable" android:value="false" />
 
