@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import AboveKeyboard from './src/components/app/AboveKeyboard';
 import CrashBoundary from './src/components/app/CrashBoundary';
 import TapShield from './src/components/buttons/TapShield';
 import PromptsProvider from './src/components/prompts/PromptsProvider';
@@ -25,11 +26,13 @@ const App = () => {
           <PaperProvider theme={theme}>
             <StatusBar barStyle="dark-content" />
             <TapShield>
-              <PromptsProvider>
-                <CrashBoundary Fallback={CrashScreen}>
-                  <LaunchGate />
-                </CrashBoundary>
-              </PromptsProvider>
+              <AboveKeyboard>
+                <PromptsProvider>
+                  <CrashBoundary Fallback={CrashScreen}>
+                    <LaunchGate />
+                  </CrashBoundary>
+                </PromptsProvider>
+              </AboveKeyboard>
             </TapShield>
           </PaperProvider>
         </Provider>

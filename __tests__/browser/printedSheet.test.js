@@ -79,16 +79,21 @@ test('a long sheet in many scripts is printed whole, and her text stays text', a
     ['Due', 'Wed 13 Jan 2027, 2:30 PM'],
     ['Servings', '25'],
     ['Stage', 'Enquiry'],
-    [RECIPE, '25 servings'],
-    ...LINES.map(({name, printed}) => [name, printed]),
     ['Price', '65.36 USD'],
     ['Paid', '40.00 USD'],
     ['Balance', '25.36 USD'],
+    [RECIPE, '25 servings'],
+    ...LINES.map(({name, printed}) => [name, printed]),
   ]);
 
   // Only Latin text is read back, as the rest depends on the machine's fonts.
   const pdf = await page.pdf({preferCSSPageSize: true});
-  const pages = pdfPages(pdf).map(unspaced);
+  const numbered = pdfPages(pdf).map(unspaced);
+  const pages = numbered.map((text, at) => {
+    const number = `${at + 1}/${numbered.length}`;
+    expect(text).toContain(number);
+    return text.replace(number, '');
+  });
   expect(pages[0]).toContain(unspaced('<script>window.ran = true</script>'));
   // The number that ends a name can run into its amount.
   expect(pages.join('').match(/\d+g/g)).toEqual(
@@ -99,7 +104,7 @@ test('a long sheet in many scripts is printed whole, and her text stays text', a
   for (const text of pagesOfLines)
     expect(text).toContain(unspaced('<b>layers</b> 25 servings'));
   expect(pages.join('')).toContain(unspaced('x'.repeat(200) + STEPS.join('')));
-  expect(pages.at(-1)).toContain(
+  expect(pages[0]).toContain(
     unspaced('Price 65.36 USD Paid 40.00 USD Balance 25.36 USD'),
   );
 });

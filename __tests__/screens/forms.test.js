@@ -1,6 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 import {device} from '../support/fakes/device';
 import {fakeDatabase} from '../support/fakes/keyValueStores';
 import {stockKitchen} from '../support/kitchen';
@@ -64,6 +64,9 @@ test('Save names the cause beside each wrong field', async () => {
   await sees('error-packPrice', 'This cannot be negative.');
   await sees('error-packQty', 'This must be more than 0.');
   await sees('error-packUnit', 'This is needed.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Name: Use at most 80 characters.',
+  );
 });
 
 test('a number with two readings waits for a tap on one', async () => {

@@ -1,7 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import AppHeader from '../components/app/AppHeader';
 import {ROUTES} from '../constants/routes';
 import {theme} from '../constants/theme';
@@ -61,6 +61,9 @@ const AppNavigator = () => {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Navigator
+        // In a browser a detached screen has no size, and its list would draw every row.
+        detachInactiveScreens={Platform.OS !== 'web'}
+
         screenOptions={({route}) => ({
           title: t(titleKeys(route)),
           header: props => <AppHeader {...props} />,

@@ -1,38 +1,30 @@
-import {useHeaderHeight} from '@react-navigation/elements';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-// A screen's frame: its content, then a pinned footer, clear of the keyboard and
-// the home bar.
+// A screen's frame: its content, then a pinned footer, clear of the home bar.
 const Page = ({children, footer}) => {
   const {colors} = useTheme();
   const {bottom, left, right} = useSafeAreaInsets();
-  const headerHeight = useHeaderHeight();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight - bottom}
-      style={styles.fill}>
+    <View
+      style={[
+        styles.fill,
+        {
+          paddingLeft: left,
+          paddingRight: right,
+          backgroundColor: colors.background,
+        },
+      ]}>
+      <View style={styles.fill}>{children}</View>
       <View
         style={[
-          styles.fill,
-          {
-            paddingLeft: left,
-            paddingRight: right,
-            backgroundColor: colors.background,
-          },
+          {paddingBottom: bottom},
+          footer && {backgroundColor: colors.surface},
         ]}>
-        <View style={styles.fill}>{children}</View>
-        <View
-          style={[
-            {paddingBottom: bottom},
-            footer && {backgroundColor: colors.surface},
-          ]}>
-          {footer}
-        </View>
+        {footer}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

@@ -23,6 +23,7 @@ const ChoiceRow = ({
   return (
     <FieldFrame
       name={name}
+      label={label}
       problem={problem}
       failedSaves={failedSaves}
       hint={hint}>

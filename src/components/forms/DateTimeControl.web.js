@@ -17,7 +17,11 @@ const DateTimeControl = ({
 }) => {
   const {colors} = useTheme();
   return (
-    <FieldFrame name={name} problem={problem} failedSaves={failedSaves}>
+    <FieldFrame
+      name={name}
+      label={label}
+      problem={problem}
+      failedSaves={failedSaves}>
       <Cluster style={[styles.row, {borderColor: colors.line}]}>
         <AppText tone="muted">{label}</AppText>
         <input

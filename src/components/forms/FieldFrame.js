@@ -5,9 +5,22 @@ import AppText from '../common/AppText';
 
 // A field with its problem, or else its hint, below it. `children` may be a
 // function of {anchor, page}, for an input that reports its focus.
-const FieldFrame = ({name, problem, failedSaves, hint, children, extras}) => {
+const FieldFrame = ({
+  name,
+  label,
+  problem,
+  failedSaves,
+  hint,
+  children,
+  extras,
+}) => {
   const {t} = useTranslation();
-  const reveal = useReveal(failedSaves);
+  const cause =
+    problem && t(`problem.${problem.code}`, {replace: problem.params});
+  const reveal = useReveal(
+    failedSaves,
+    cause && t('problemPlace.field', {field: label, cause}),
+  );
   return (
     <View ref={reveal.anchor} collapsable={false} style={styles.frame}>
       {typeof children === 'function' ? children(reveal) : children}
@@ -17,7 +30,7 @@ const FieldFrame = ({name, problem, failedSaves, hint, children, extras}) => {
           tone="error"
           role="alert"
           testID={`error-${name}`}>
-          {t(`problem.${problem.code}`, {replace: problem.params})}
+          {cause}
         </AppText>
       ) : hint ? (
         <AppText kind="detail" testID={`hint-${name}`}>

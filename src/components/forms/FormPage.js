@@ -1,5 +1,5 @@
 import {useMemo, useRef} from 'react';
-import {ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import {RevealContext} from '../../hooks/useReveal';
 import Page from '../common/Page';
 
@@ -36,10 +36,11 @@ const FormPage = ({children, footer}) => {
         if (view.focused === anchor) view.focused = null;
       },
       // Fields report from top to bottom, so the first report wins.
-      showProblem: (anchor, failure) => {
+      showProblem: (anchor, failure, text) => {
         if (failure === view.lastFailure) return;
         view.lastFailure = failure;
         show(anchor);
+        AccessibilityInfo.announceForAccessibility(text);
       },
     };
   }, [view]);

@@ -19,6 +19,7 @@ const TextField = ({
   return (
     <FieldFrame
       name={name}
+      label={label}
       problem={problem}
       failedSaves={failedSaves}
       hint={hint}

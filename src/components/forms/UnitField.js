@@ -17,7 +17,11 @@ const UnitField = ({
 }) => {
   const {t} = useTranslation();
   return (
-    <FieldFrame name={name} problem={problem} failedSaves={failedSaves}>
+    <FieldFrame
+      name={name}
+      label={label}
+      problem={problem}
+      failedSaves={failedSaves}>
       <View role="radiogroup" aria-label={label} testID={`field-${name}`}>
         {families.map(({family, units, obstacle}) => (
           <View key={family}>

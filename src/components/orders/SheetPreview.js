@@ -55,6 +55,11 @@ const SheetPreview = ({whole}) => {
         <Section title={sheet.title}>
           <FigureRows rows={sheet.facts} />
         </Section>
+        {sheet.notes ? (
+          <Section title={sheet.notes.label}>
+            <AppText>{sheet.notes.value}</AppText>
+          </Section>
+        ) : null}
         {sheet.parts.map(({name, servings, lines}, at) => (
           <Section key={at} title={`${name} · ${servings}`}>
             {lines.map((line, place) => (
@@ -65,14 +70,6 @@ const SheetPreview = ({whole}) => {
             ))}
           </Section>
         ))}
-        {sheet.notes ? (
-          <Section title={sheet.notes.label}>
-            <AppText>{sheet.notes.value}</AppText>
-          </Section>
-        ) : null}
-        <Section>
-          <FigureRows rows={sheet.money} />
-        </Section>
       </ScrollView>
     </Page>
   );

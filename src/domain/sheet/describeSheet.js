@@ -21,6 +21,12 @@ export const describeSheet = (
       fact('due', format.dueAt(order.dueAt)),
       fact('servings', format.number(order.servings)),
       fact('stage', t(`stage.${order.stage}`)),
+      fact(
+        'price',
+        format.money(payable(price, order.currency), order.currency),
+      ),
+      fact('paid', format.money(paid, order.currency)),
+      fact('balance', format.balance(balance, order.currency)),
     ],
     parts: order.parts.map((part, at) => ({
       name: part.name,
@@ -34,13 +40,5 @@ export const describeSheet = (
       })),
     })),
     notes: order.notes.trim() ? fact('notes', order.notes) : null,
-    money: [
-      fact(
-        'price',
-        format.money(payable(price, order.currency), order.currency),
-      ),
-      fact('paid', format.money(paid, order.currency)),
-      fact('balance', format.balance(balance, order.currency)),
-    ],
   };
 };

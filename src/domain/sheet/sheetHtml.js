@@ -12,12 +12,13 @@ const STYLE = `
   h1 { margin: 0 0 8pt; padding-bottom: 6pt; border-bottom: 3pt solid #ffb048; font-size: 20pt; }
   h2 { margin: 14pt 0 4pt; font-size: 13pt; break-after: avoid; }
   table { width: 100%; margin-bottom: 12pt; border-collapse: collapse; table-layout: fixed; }
-  tr, .money { break-inside: avoid; }
-  td, th { padding: 4pt 6pt 4pt 0; border-bottom: 0.5pt solid #d4d4d4; text-align: left; vertical-align: top; }
+  tr { break-inside: avoid; }
+  td, th { padding: 4pt 12pt 4pt 0; border-bottom: 0.5pt solid #d4d4d4; text-align: left; vertical-align: top; }
   th { border-bottom: 1pt solid #2b2d42; font-size: 13pt; }
   td + td { font-weight: bold; }
-  .facts td:first-child, .money td:first-child { width: 22%; color: #636363; }
-  .notes { margin: 0 0 12pt; white-space: pre-wrap; }
+  th:first-child { width: 60%; }
+  .facts td:first-child { width: 22%; color: #636363; }
+  .notes { margin: 0 0 12pt; white-space: pre-wrap; unicode-bidi: plaintext; }
 `;
 
 const rowOf = (tag, cells) =>
@@ -36,7 +37,7 @@ const notesOf = ({label, value}) =>
 // The PDF renderer is a web view that could run scripts and reach the network.
 // Every value is escaped, and the policy forbids both anyway.
 export const sheetHtml = (
-  {kind, title, facts, parts, notes, money},
+  {kind, title, facts, parts, notes},
   paper,
 ) => `<!DOCTYPE html>
 <html lang="en">
@@ -44,14 +45,13 @@ export const sheetHtml = (
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${escaped(title)}</title>
-<style>@page { size: ${paper}; margin: 16mm; }${STYLE}</style>
+<style>@page { size: ${paper}; margin: 16mm; @bottom-right { content: counter(page) ' / ' counter(pages); color: #636363; font: 9pt sans-serif; } }${STYLE}</style>
 </head>
 <body>
 <p class="kind">${escaped(kind)}</p>
 <h1 dir="auto">${escaped(title)}</h1>
 <table class="facts">${rowsOf(facts)}</table>
-${parts.map(partOf).join('\n')}
 ${notes ? notesOf(notes) : ''}
-<table class="money">${rowsOf(money)}</table>
+${parts.map(partOf).join('\n')}
 </body>
 </html>`;
