@@ -30,8 +30,12 @@ export const createFormat = (locale, t) => {
     return `${displayText(shown, locale, places, isBare ? 0 : places)} ${currency}`;
   };
 
-  const unitName = (unit, value) =>
-    t(`unit.${unit}`, {count: value && asExact(value).gt(1) ? 2 : 1});
+  // A line names up to five units, and translating is the dearest part of that.
+  const unitNames = {};
+  const unitName = (unit, value) => {
+    const count = value && asExact(value).gt(1) ? 2 : 1;
+    return (unitNames[unit + count] ??= t(`unit.${unit}`, {count}));
+  };
 
   const termText = ({value, unit, asFraction}) => {
     const figure =

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
+import memoButton from './memoButton';
 import Tappable from './Tappable';
 
 // Orange if `isMain`, else outlined. Unlike Paper's Button, its label wraps.
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default ActionButton;
+export default memoButton(ActionButton);

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
+import memoButton from './memoButton';
 import Tappable from './Tappable';
 
 // With `isChosen` set either way it is one of a set of choices.
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   label: {fontSize: 14, textAlign: 'center'},
 });
 
-export default ChipButton;
+export default memoButton(ChipButton);

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {TAP_SIZE} from '../../constants/theme';
 import Glyph from '../common/Glyph';
+import memoButton from './memoButton';
 import Tappable from './Tappable';
 
 const GlyphButton = ({icon, label, onPress, testID}) => (
@@ -24,4 +25,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default GlyphButton;
+export default memoButton(GlyphButton);

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {TAP_SIZE} from '../../constants/theme';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
+import memoButton from './memoButton';
 import Tappable from './Tappable';
 
 const LinkButton = ({label, icon, tone = 'link', onPress, ...props}) => (
@@ -28,4 +29,4 @@ const styles = StyleSheet.create({
   label: {flexShrink: 1},
 });
 
-export default LinkButton;
+export default memoButton(LinkButton);

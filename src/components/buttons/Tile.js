@@ -2,6 +2,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import AppText from '../common/AppText';
 import Glyph from '../common/Glyph';
+import memoButton from './memoButton';
 import Tappable from './Tappable';
 
 const LEAST_WIDTH = 74;
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
   label: {fontSize: 12, textAlign: 'center'},
 });
 
-export default Tile;
+export default memoButton(Tile);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
@@ -16,4 +17,4 @@ const styles = StyleSheet.create({
   figure: {fontSize: 20, fontWeight: 'bold'},
 });
 
-export default AppText;
+export default memo(AppText);

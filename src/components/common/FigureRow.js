@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default FigureRow;
+export default memo(FigureRow);

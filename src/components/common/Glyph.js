@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon, useTheme} from 'react-native-paper';
 
@@ -16,4 +17,4 @@ const Glyph = ({name, size = 22, tone = 'text'}) => {
   );
 };
 
-export default Glyph;
+export default memo(Glyph);

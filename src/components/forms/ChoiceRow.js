@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {TAP_SIZE} from '../../constants/theme';
+import memoButton from '../buttons/memoButton';
 import Tappable from '../buttons/Tappable';
 import AppText from '../common/AppText';
 import Cluster from '../common/Cluster';
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
   value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });
 
-export default ChoiceRow;
+export default memoButton(ChoiceRow);

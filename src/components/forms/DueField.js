@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import useNow from '../../hooks/useNow';
 import Notice from '../common/Notice';
@@ -16,4 +17,4 @@ const DueField = ({warnsIfPast = true, ...field}) => {
   );
 };
 
-export default DueField;
+export default memo(DueField);

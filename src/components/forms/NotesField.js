@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import TextField from './TextField';
 
@@ -6,4 +7,4 @@ const NotesField = field => {
   return <TextField multiline label={t(`field.${field.name}`)} {...field} />;
 };
 
-export default NotesField;
+export default memo(NotesField);

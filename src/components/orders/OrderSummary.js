@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {standingOf} from '../../domain/orders/standing';
 import useFormat from '../../hooks/useFormat';
@@ -34,4 +35,4 @@ const OrderSummary = ({order, tally}) => {
   );
 };
 
-export default OrderSummary;
+export default memo(OrderSummary);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -68,4 +69,4 @@ const styles = StyleSheet.create({
   name: {fontSize: 11, textAlign: 'center'},
 });
 
-export default StageTimeline;
+export default memo(StageTimeline);
