@@ -7,6 +7,8 @@ test.each([
   ['creme', 'Crème fraîche'],
   ['Crème fraîche', 'creme fraiche'],
   ['riv', 'RIVERA'],
+  ['all purpose', 'All-purpose flour'],
+  ['all-', 'All-purpose flour'],
   ['strasse', 'Straße'],
   ['soren', 'Søren'],
   ['lukasz', 'Łukasz'],

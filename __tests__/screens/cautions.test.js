@@ -46,9 +46,9 @@ describe('after a change of size', () => {
     await baker.fill({servings: '60', labourHours: '5'});
     await sees(
       'price-warnings',
-      'Too few servings costed · Only ingredients scaled',
+      'Sizes do not add up · Only ingredients scaled',
     );
-    await mentions('cost-short', 'only 25 servings');
+    await mentions('cost-sizes', 'only 25 servings');
     await baker.fill({'ownServings.0': '50'});
     await app.tap('order-reviewed');
     await sees('price-warnings');
@@ -109,4 +109,52 @@ test('a line swapped for something counted has its amount typed again', async ()
   await app.tap('form-save');
   await sees('cost-ingredients', '10.00 EUR');
   await mentions('cost-excluded', '1 line excluded');
+});
+
+test.each([
+  ['15', '5', 'only 20 servings', '8.00 USD'],
+  ['20', '20', '40 servings, more than', '16.00 USD'],
+])(
+  'tiers of %s and %s under one buttercream for 25 are flagged',
+  async (first, second, text, buttercream) => {
+    await openCake();
+    for (const name of ['Sponge', 'Buttercream']) {
+      await app.tap('part-add');
+      await app.tap('recipe-row', name);
+    }
+    await app.tap('part-own-size');
+    await app.tap('part-own-size');
+    await baker.fill({'ownServings.0': first, 'ownServings.1': second});
+    await mentions('cost-sizes', text);
+    await app.tap('order-match-size');
+    await sees('cost-sizes');
+    await sees('part-cost', `${first}.00 USD`, `${second}.00 USD`, buttercream);
+  },
+);
+
+test('a sponge and its filling may each have the size of the order', async () => {
+  await openTiers();
+  await baker.fill({'ownServings.0': '25', 'ownServings.1': '25'});
+  await sees('price-warnings');
+});
+
+test('a margin typed as a share of one is pointed out', async () => {
+  await openCake();
+  await baker.fill({marginPct: '0.3'});
+  await sees('price-warnings', 'Margin under 1%');
+});
+
+test('pieces do not turn into grams when the pack changes its unit', async () => {
+  await app.seed(async bakery => {
+    const {addCake} = await stockKitchen(null)(bakery);
+    const eggs = await bakery.addIngredient({name: 'Eggs', packUnit: 'kg'});
+    await addCake({
+      recipe: await bakery.addRecipe({lines: [[eggs, '4', 'pc']]}),
+    });
+  });
+  await app.tap('order-row');
+  await app.tap('line-fix', 'Change the unit');
+  await app.tap('unit-g');
+  await app.tap('form-save');
+  await sees('error-amount', 'This is needed.');
 });

@@ -234,3 +234,10 @@ test('a new currency clears the agreed price', async () => {
   await holds('agreedPrice', '');
   await sees('cost-labour', '30.00 EUR');
 });
+
+test('part of an hour is read back in minutes', async () => {
+  await openCake();
+  await sees('hint-labourHours');
+  await baker.fill({labourHours: '1.30'});
+  await sees('hint-labourHours', '1 h 18 min');
+});

@@ -153,6 +153,9 @@ test('an edited recipe shows what differs, and is taken only on request', async 
   await startReuse();
   await app.tap('form-save');
   await sees('cost-ingredients', '25.00 USD');
+  await app.tap('order-advance');
+  await sees('cost-edited', 'The order has an older version of: Sponge.');
+  await app.tap('dialog-cancel');
   await app.tap('recipe-differences');
   await mentions('order-part', 'Butter1,250 g → 625 g');
   await app.tap('recipe-take');

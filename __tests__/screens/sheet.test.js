@@ -70,3 +70,11 @@ test('dismissing changes nothing, and a failure is named', async () => {
   await app.tap('sheet-share');
   await mentions('dialog', 'The PDF could not be made');
 });
+
+test("a cancelled order's sheet asks for no money", async () => {
+  await app.seed(stockKitchen({stage: 'cancelled'}));
+  await app.tap('filter-past');
+  await app.tap('order-row');
+  await app.tap('order-pdf');
+  await mentions('sheet', 'BalanceNothing owed');
+});

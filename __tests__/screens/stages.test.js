@@ -96,6 +96,7 @@ test('payments are edited and deleted, and too much reads overpaid', async () =>
   await app.tap('order-payments');
   await app.tap('payment-row');
   await baker.fill({amount: '110'});
+  await sees('hint-amount', 'This leaves the order overpaid by 10.00 USD.');
   await app.tap('form-save');
   await sees('cost-balance', '10.00 USD overpaid');
   await app.tap('payment-row');

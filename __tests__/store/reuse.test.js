@@ -49,20 +49,33 @@ test('there is nothing to compare where nothing changed and no default rate is s
   expect(await compare(kitchen, await kitchen.reuse(order))).toBeNull();
 });
 
-test('then and now names each changed cost, the rate and both prices', async () => {
+test('then and now names each changed cost, the rate, the overhead and both prices', async () => {
   const {kitchen, reuse} = await reuseAfterPriceRise();
-  await kitchen.dispatch(putSettings({defaultHourlyRate: '18.5'}));
-  const {ingredients, rate, before, after} = await compare(kitchen, reuse);
+  await kitchen.dispatch(
+    putSettings({defaultHourlyRate: '18.5', defaultOverhead: '12'}),
+  );
+  const {ingredients, costs, before, after} = await compare(kitchen, reuse);
   expect(
     ingredients.map(
       change => `${change.name} ${change.before} ${change.after}`,
     ),
   ).toEqual(['Butter 20 27']);
-  expect(rate).toEqual({before: '15.0000', after: '18.5000'});
+  expect(costs).toEqual([
+    {field: 'hourlyRate', before: '15.0000', after: '18.5000'},
+    {field: 'overheadCost', before: '5.0000', after: '12.0000'},
+  ]);
   expect([before.suggested, after.suggested].map(String)).toEqual([
     '100',
-    '120',
+    '130',
   ]);
+});
+
+test('lower defaults are not today’s prices', async () => {
+  const {kitchen, order} = await openWithCake();
+  await kitchen.dispatch(
+    putSettings({defaultHourlyRate: '10', defaultOverhead: '1'}),
+  );
+  expect(await compare(kitchen, order)).toBeNull();
 });
 
 test('a default rate in another currency is not today’s rate', async () => {

@@ -8,7 +8,7 @@ const useComparisonRows = () => {
   const format = useFormat();
 
   return (
-    {ingredients, rate, before, after},
+    {ingredients, costs, before, after},
     currency,
     oldPrice = before.price,
   ) => {
@@ -33,7 +33,9 @@ const useComparisonRows = () => {
         isStrong: true,
         tone: margin.lt(0) ? 'error' : undefined,
       },
-      rate && change(t('field.hourlyRate'), rate.before, rate.after),
+      ...costs.map(row =>
+        change(t(`field.${row.field}`), row.before, row.after),
+      ),
       ...ingredients.map(row => change(row.name, row.before, row.after)),
     ].filter(Boolean);
   };

@@ -8,7 +8,6 @@ import {
 } from 'react';
 import {
   costLines,
-  hasOwnSizes,
   priceCostedOrder,
   tallyPayments,
 } from '../domain/costing/orderPrice';
@@ -20,6 +19,7 @@ import {
   orderSchema,
   unreadablePricedField,
 } from '../domain/forms/orderForm';
+import {hasOwnSizes} from '../domain/orders/ownSizes';
 import {hasLivePrices} from '../domain/orders/stages';
 import useCautions from './useCautions';
 import useForm from './useForm';

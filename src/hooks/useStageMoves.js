@@ -3,9 +3,14 @@ import {useStore} from 'react-redux';
 import {priceOrder} from '../domain/costing/orderPrice';
 import {compareWithToday} from '../domain/costing/priceChanges';
 import {priceToHold} from '../domain/orders/heldPrice';
+import {isOutdated} from '../domain/orders/snapshots';
 import {hasLivePrices} from '../domain/orders/stages';
 import {moveOrder, withPriceChoice} from '../store/commands/orders';
-import {selectIngredientsById, selectWholeOrder} from '../store/selectors';
+import {
+  selectIngredientsById,
+  selectRecord,
+  selectWholeOrder,
+} from '../store/selectors';
 import useCautions from './useCautions';
 import useComparisonRows from './useComparisonRows';
 import useFormat from './useFormat';
@@ -22,6 +27,25 @@ const useStageMoves = id => {
   const comparisonRows = useComparisonRows();
   const {askPriceChoice} = usePriceChoice(id);
 
+  const editedRecipes = ({parts}) => {
+    const names = parts
+      .filter(part =>
+        isOutdated(
+          part,
+          selectRecord(store.getState(), 'recipes', part.recipeId),
+        ),
+      )
+      .map(part => part.name);
+    return names.length
+      ? [
+          {
+            name: 'edited',
+            text: t('caution.edited', {names: [...new Set(names)].join(', ')}),
+          },
+        ]
+      : [];
+  };
+
   // Resolves with whether to hold the price, or null if she backs out. A price
   // that is already agreed needs a question only if it may be below cost.
   const askToHold = async cake => {
@@ -37,7 +61,7 @@ const useStageMoves = id => {
     let holdsPrice = !isAgreed && !figures.excluded.length;
     const isConfirmed = await confirm({
       title: t('hold.title'),
-      cautions,
+      cautions: [...cautions, ...editedRecipes(order)],
       tick: !isAgreed && {
         label: t('hold.tick', {price}),
         detail: t('hold.text'),
@@ -65,7 +89,6 @@ const useStageMoves = id => {
       order,
       lines,
       selectIngredientsById(state),
-      order.hourlyRate,
     );
     return (
       !comparison ||

@@ -37,11 +37,8 @@ const LineScreen = ({route}) => {
   const visit = useVisit();
   const {confirm} = usePrompts();
   const scale = exact(scaleText);
-  const {form, line, amount, setPriced, restate, swapTo} = useLineDraft(
-    opening,
-    scale,
-    isFrozen,
-  );
+  const {form, line, amount, setPriced, chooseUnit, restate, swapTo} =
+    useLineDraft(opening, scale, isFrozen);
   const ingredient = useRecord('ingredients', line.ingredientId);
   const isNew = !opening.amount;
   const amountField = form.field('amount');
@@ -124,6 +121,7 @@ const LineScreen = ({route}) => {
         />
         <UnitField
           {...form.field('unit')}
+          onChange={chooseUnit}
           label={t('field.unit')}
           families={familiesFor(line.basis ?? {packUnit: line.unit})}
         />

@@ -4,8 +4,10 @@ import {useDispatch} from 'react-redux';
 import {upsert} from '../../domain/collections';
 import {priceOrder, tallyPayments} from '../../domain/costing/orderPrice';
 import {dayOf} from '../../domain/dates';
+import {usable} from '../../domain/forms/formFields';
 import {paymentSchema} from '../../domain/forms/recordForms';
 import {newId} from '../../domain/newId';
+import {exact} from '../../domain/numbers/exact';
 import {priceToHold} from '../../domain/orders/heldPrice';
 import {PAYMENT_KINDS} from '../../domain/rules/recordRules';
 import useCautions from '../../hooks/useCautions';
@@ -73,6 +75,9 @@ const PaymentEditor = ({whole, paymentId}) => {
   const money = value => format.money(value, currency);
   const inFull = isRefund ? figures.paid : figures.balance;
 
+  const typed = isRefund ? null : usable(form.cast.amount);
+  const excess = typed && exact(typed).sub(figures.balance);
+
   // Refunds can also come to exceed receipts when a receipt is made smaller.
   const acceptsTally = payment => {
     const {received, refunded, paid} = tallyPayments(upsert(payments, payment));
@@ -112,6 +117,7 @@ const PaymentEditor = ({whole, paymentId}) => {
         <NumberField
           {...form.field('amount')}
           autoFocus={!saved}
+          hint={excess?.gt(0) && t('payment.excess', {amount: money(excess)})}
           label={t('field.inCurrency', {label: t('field.amount'), currency})}
         />
         {inFull.gt(0) ? (

@@ -6,12 +6,12 @@ import GlyphButton from '../buttons/GlyphButton';
 import LinkButton from '../buttons/LinkButton';
 import Cluster from '../common/Cluster';
 import Columns from '../common/Columns';
-import NumberField from '../forms/NumberField';
 import TextField from '../forms/TextField';
 
 // The named items that a total is made of. `list` is the form's array, `amount`
-// the number field of an item, and `total` the plain field that the list replaces.
-const CostItems = ({form, list, amount, amountLabel, total}) => {
+// the key of an item's number, which `amountField` draws by its path, and `total`
+// the plain field that the list replaces.
+const CostItems = ({form, list, amount, amountField, total}) => {
   const {t} = useTranslation();
   const items = form.values[list];
   const suggestions = t(`items.${list}.suggestions`, {returnObjects: true});
@@ -51,10 +51,7 @@ const CostItems = ({form, list, amount, amountLabel, total}) => {
                 {...form.field(`${list}.${at}.label`)}
                 label={t(`items.${list}.label`)}
               />
-              <NumberField
-                {...form.field(`${list}.${at}.${amount}`)}
-                label={amountLabel}
-              />
+              {amountField(`${list}.${at}.${amount}`)}
             </Columns>
           </View>
           <GlyphButton

@@ -18,7 +18,12 @@ const DecorationFields = ({draft: {form, currency}}) => {
         form={form}
         list="decorationItems"
         amount="cost"
-        amountLabel={inCurrency(t('items.cost'))}
+        amountField={name => (
+          <NumberField
+            {...form.field(name)}
+            label={inCurrency(t('items.cost'))}
+          />
+        )}
         total="decorationCost"
       />
     </Section>

@@ -4,6 +4,7 @@ import useFormat from '../../hooks/useFormat';
 import Columns from '../common/Columns';
 import FigureRow from '../common/FigureRow';
 import Section from '../common/Section';
+import HoursField from '../forms/HoursField';
 import NumberField from '../forms/NumberField';
 import CostItems from './CostItems';
 import KeepAsDefault from './KeepAsDefault';
@@ -16,12 +17,7 @@ const LabourFields = ({draft}) => {
   return (
     <Section title={t('cost.labour')}>
       <Columns>
-        {isItemised ? null : (
-          <NumberField
-            {...form.field('labourHours')}
-            label={t('field.labourHours')}
-          />
-        )}
+        {isItemised ? null : <HoursField form={form} name="labourHours" />}
         <NumberField
           {...form.field('hourlyRate')}
           label={t('field.ratePerHour', {currency})}
@@ -31,7 +27,7 @@ const LabourFields = ({draft}) => {
         form={form}
         list="labourItems"
         amount="hours"
-        amountLabel={t('field.labourHours')}
+        amountField={name => <HoursField form={form} name={name} />}
         total="labourHours"
       />
       {isItemised && order ? (

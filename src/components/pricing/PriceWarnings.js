@@ -5,6 +5,7 @@ import useReveal from '../../hooks/useReveal';
 import LinkButton from '../buttons/LinkButton';
 import Cautions from './Cautions';
 import ExcludedLines from './ExcludedLines';
+import MatchSizeButton from './MatchSizeButton';
 
 // Every caution in full, with its fix. Each rise of `timesAsked` scrolls here.
 const PriceWarnings = ({draft, timesAsked, onEditLine}) => {
@@ -18,6 +19,7 @@ const PriceWarnings = ({draft, timesAsked, onEditLine}) => {
 
   const fixes = {
     excluded: <ExcludedLines draft={draft} onEditLine={onEditLine} />,
+    sizes: <MatchSizeButton draft={draft} />,
     resized: (
       <LinkButton
         icon="check"

@@ -1,8 +1,8 @@
-import {exact, isZero, sum} from '../numbers/exact';
+import {exact, isZero} from '../numbers/exact';
+import {hasOwnSizes, sizeMismatch} from '../orders/ownSizes';
 import {hasLivePrices, isFinished} from '../orders/stages';
 import {isBelowCost} from './earnings';
 import {exclusionOf} from './lineCost';
-import {hasOwnSizes, servingsOf} from './orderPrice';
 
 // The ways in which a price may be too low without her knowing, gravest first.
 // Each is {name, isGrave, …what its text needs}.
@@ -13,7 +13,8 @@ export const cautionsAbout = ({order, lines}, figures, ingredientsById) => {
   const empty = order.parts.filter(
     (_, at) => !lines.some(line => line.part === at),
   );
-  const made = sum(order.parts.map(part => servingsOf(part, order.servings)));
+  const mismatch = isOpen && sizeMismatch(order);
+  const margin = exact(order.marginPct);
   const orphans = lines.filter(
     line =>
       !ingredientsById.has(line.ingredientId) &&
@@ -35,9 +36,14 @@ export const cautionsAbout = ({order, lines}, figures, ingredientsById) => {
       isGrave: true,
       names: empty.map(part => part.name),
     },
-    isOpen &&
-      made.lt(order.servings) && {name: 'short', isGrave: true, from: made},
+    mismatch && {
+      name: 'sizes',
+      isGrave: true,
+      context: mismatch.isShort ? 'short' : 'over',
+      from: mismatch.total,
+    },
     isZero(figures.labour) && {name: 'unpaid'},
+    isOpen && !isZero(margin) && margin.lt(1) && {name: 'thinMargin'},
     isOpen &&
       (hasFixedCosts || hasOwnSizes(order)) &&
       order.reviewedServings !== null && {

@@ -7,8 +7,6 @@ import {baseCostOf} from './lineCost';
 export const servingsOf = (part, orderServings) =>
   exact(part.servings ?? orderServings);
 
-export const hasOwnSizes = order => order.parts.some(part => part.servings);
-
 export const scaleOf = (part, orderServings) =>
   servingsOf(part, orderServings).div(part.baseServings);
 

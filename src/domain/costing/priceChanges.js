@@ -59,19 +59,25 @@ const ingredientChanges = (order, linesThen, linesNow) => {
 };
 
 // The order as it stands beside the same order at today's prices, or null where
-// nothing differs. `hourlyRate` is today's rate.
-export const compareWithToday = (order, lines, ingredientsById, hourlyRate) => {
+// nothing differs. `dearerCosts` holds today's value of any field that has risen.
+export const compareWithToday = (
+  order,
+  lines,
+  ingredientsById,
+  dearerCosts = {},
+) => {
   const linesNow = atTodaysPrices(lines, ingredientsById);
   const ingredients = ingredientChanges(order, lines, linesNow);
-  const rate =
-    hourlyRate === order.hourlyRate
-      ? null
-      : {before: order.hourlyRate, after: hourlyRate};
-  if (!ingredients.length && !rate) return null;
+  const costs = Object.entries(dearerCosts).map(([field, after]) => ({
+    field,
+    before: order[field],
+    after,
+  }));
+  if (!ingredients.length && !costs.length) return null;
   return {
     ingredients,
-    rate,
+    costs,
     before: priceOrder(order, lines),
-    after: priceOrder({...order, hourlyRate}, linesNow),
+    after: priceOrder({...order, ...dearerCosts}, linesNow),
   };
 };

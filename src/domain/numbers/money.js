@@ -25,7 +25,9 @@ export const roundingGap = (rows, total, currency) => {
 export const neatPricesAbove = price => {
   const digits = String(price.n / price.d).length;
   const finest = exact(`1${'0'.repeat(Math.max(0, digits - 3))}`);
-  const steps = [1, 5, 10, 50].slice(0, digits + 1).map(n => finest.mul(n));
+  const steps = [1, 5, 10, 20, 50]
+    .slice(0, digits < 3 ? digits + 1 : 5)
+    .map(n => finest.mul(n));
   return steps
     .map(step => price.div(step).ceil().mul(step))
     .filter((neat, at, all) => neat.gt(at ? all[at - 1] : price))

@@ -119,11 +119,15 @@ const readFraction = text => {
   return part.add(exact(whole));
 };
 
+// "1:30", "1h30", "1 h 5 min" or "90 min".
 const readClock = text => {
-  const match = /^(\d*):(\d\d)$/.exec(text);
+  const match =
+    /^(\d*)(?::| ?h ?)(\d\d)$/.exec(text) ??
+    /^(?:(\d+) ?h(?:ours?|rs?)? ?)?(\d+) ?m(?:ins?|inutes?)?$/.exec(text);
   if (!match) return null;
-  if (Number(match[2]) > 59) throw new Problem('minutes');
-  return exact(`${match[2]}/60`).add(exact(`0${match[1]}`));
+  const [, hours, minutes] = match;
+  if (hours !== undefined && Number(minutes) > 59) throw new Problem('minutes');
+  return exact(`${minutes}/60`).add(exact(hours || '0'));
 };
 
 const readDigits = (text, locale, options) => {
@@ -152,6 +156,7 @@ export const readNumber = (typed, locale, options = {}) => {
   const text = withoutSigns(tidied, [
     ...(currency ? signsOf(currency) : []),
     ...(percent ? ['%', '٪'] : []),
+    ...(clock ? ['h', 'hr', 'hrs', 'hour', 'hours'] : []),
   ]);
   const value =
     (fractions && readFraction(text)) ||

@@ -1,7 +1,6 @@
 import {sameData} from '../collections';
 import {exact, storedText} from '../numbers/exact';
 import {payable} from '../numbers/money';
-import {contentsOf} from './snapshots';
 
 export const priceToHold = ({suggested}, currency) =>
   storedText(payable(suggested, currency));
@@ -9,7 +8,17 @@ export const priceToHold = ({suggested}, currency) =>
 const whatIsPriced = ({order, lines}) => [
   order.servings,
   order.parts.map(part => [part.baseServings, part.servings]),
-  contentsOf(lines).sort(),
+  lines
+    .map(line =>
+      JSON.stringify([
+        line.part,
+        line.exactAmount ?? line.amount,
+        line.unit,
+        line.costCurrency,
+        line.basis,
+      ]),
+    )
+    .sort(),
   order.exactHours ?? order.labourHours,
   order.hourlyRate,
   order.decorationCost,

@@ -32,25 +32,22 @@ export const reuseOrder = (source, sourceLines, choices) => {
   };
 };
 
-// Today's prices never cut her pay: a rate above the default stays.
-const todaysRate = (order, settings) => {
-  const {hourlyRate} = defaultCostsIn(order.currency, settings);
-  return exact(hourlyRate).gt(exact(order.hourlyRate))
-    ? hourlyRate
-    : order.hourlyRate;
-};
+// Today's prices never cut her pay: a rate or overhead above the default stays.
+const dearerCosts = (order, settings) =>
+  Object.fromEntries(
+    Object.entries(defaultCostsIn(order.currency, settings)).filter(
+      ([field, value]) => exact(value).gt(exact(order[field])),
+    ),
+  );
 
 export const thenAndNow = ({order, lines}, ingredientsById, settings) =>
-  compareWithToday(order, lines, ingredientsById, todaysRate(order, settings));
+  compareWithToday(order, lines, ingredientsById, dearerCosts(order, settings));
 
 export const withTodaysPrices = (
   {order, lines},
   ingredientsById,
   settings,
 ) => ({
-  order: {
-    ...order,
-    hourlyRate: todaysRate(order, settings),
-  },
+  order: {...order, ...dearerCosts(order, settings)},
   lines: atTodaysPrices(lines, ingredientsById),
 });

@@ -64,6 +64,9 @@ export const contentsOf = lines =>
     line.unit,
   ]);
 
+export const isOutdated = (part, recipe) =>
+  Boolean(recipe) && recipe.revision !== part.recipeRevision;
+
 // How a recipe that was edited since the snapshot differs from the part, by
 // ingredient, in amounts for `servings`. Empty when there is nothing to take.
 export const recipeDifferences = (
@@ -73,7 +76,7 @@ export const recipeDifferences = (
   pricedRecipeLines,
   servings,
 ) => {
-  if (!recipe || recipe.revision === part.recipeRevision) return [];
+  if (!isOutdated(part, recipe)) return [];
   const byIngredient = (lines, baseServings) =>
     bucketBy(
       lines.map(line => ({

@@ -26,7 +26,12 @@ export const describeSheet = (
         format.money(payable(price, order.currency), order.currency),
       ),
       fact('paid', format.money(paid, order.currency)),
-      fact('balance', format.balance(balance, order.currency)),
+      fact(
+        'balance',
+        order.stage === 'cancelled'
+          ? t('standing.settled')
+          : format.balance(balance, order.currency),
+      ),
     ],
     parts: order.parts.map((part, at) => ({
       name: part.name,
