@@ -22,6 +22,10 @@ export default defineConfig(({mode}) => ({
     include: ['react/jsx-runtime'],
     rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}},
   },
-  build: {chunkSizeWarningLimit: 4000},
+  build: {
+    chunkSizeWarningLimit: 4000,
+    // The libraries' "use client" lines mean nothing without a server.
+    rolldownOptions: {checks: {moduleLevelDirective: false}},
+  },
   server: {host: '127.0.0.1'},
 }));
