@@ -13,7 +13,8 @@ import {locate} from '../storage/shelves';
 const everyRecordOf = type =>
   createSelector(
     state => state.shelves[type],
-    pages => pages.flat(),
+    // Several times quicker than flat().
+    pages => [].concat(...pages),
   );
 
 const sortedByName = selectAll =>
