@@ -1,3 +1,4 @@
+import {costThenAndNow} from '../../src/domain/costing/priceChanges';
 import {thenAndNow} from '../../src/domain/orders/reuse';
 import {choosePrices} from '../../src/store/commands/orders';
 import {putSettings} from '../../src/store/commands/settings';
@@ -5,12 +6,14 @@ import {selectSettings} from '../../src/store/selectors';
 import {deleteIngredient} from './histories';
 import {openWithCake} from './kitchen';
 
-const compare = async (kitchen, {id}) =>
-  thenAndNow(
-    await kitchen.wholeOrder(id),
-    kitchen.ingredientsById(),
+const compare = async (kitchen, {id}) => {
+  const {order, lines} = await kitchen.wholeOrder(id);
+  return thenAndNow(
+    order,
+    costThenAndNow(lines, order.currency, kitchen.ingredientsById()),
     selectSettings(kitchen.getState()),
   );
+};
 
 // A delivered order, reused after butter went from 4.00 to 5.40.
 const reuseAfterPriceRise = async () => {

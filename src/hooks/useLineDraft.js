@@ -5,7 +5,7 @@ import {usable} from '../domain/forms/formFields';
 import {lineSchema} from '../domain/forms/recordForms';
 import {exact} from '../domain/numbers/exact';
 import {shortFieldText} from '../domain/numbers/numberText';
-import {obstacleBetween} from '../domain/units/convert';
+import {neverConverts} from '../domain/units/convert';
 import {selectRecord, selectStartingUnit} from '../store/selectors';
 import useForm from './useForm';
 import useFormat from './useFormat';
@@ -52,8 +52,7 @@ const useLineDraft = (opening, scale, isFrozen) => {
 
     // Pieces are no measure of a weight or a volume, so that amount is typed again.
     chooseUnit: (_, unit) => {
-      if (obstacleBetween(line.unit, unit, null) === 'otherFamily')
-        form.set('amount', '');
+      if (neverConverts(line.unit, unit)) form.set('amount', '');
       form.set('unit', unit);
     },
 

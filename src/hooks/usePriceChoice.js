@@ -19,9 +19,10 @@ const usePriceChoice = id => {
 
   // Today's prices can overtake an agreed one. Resolves null if she backs out.
   const choiceOf = async prices => {
+    if (prices === 'old') return {prices};
     const {order, lines} = withPriceChoice(saved(), store.getState(), {prices});
     const figures = priceOrder(order, lines);
-    if (prices === 'old' || !isUnderSuggestion(order, figures)) return {prices};
+    if (!isUnderSuggestion(order, figures)) return {prices};
     const agreedPrice = await askAboutPrice(order, figures, order.servings);
     return agreedPrice === undefined ? null : {prices, agreedPrice};
   };

@@ -5,7 +5,11 @@ import {suggestedDueAt} from '../domain/dates';
 import {usable} from '../domain/forms/formFields';
 import {reuseSchema} from '../domain/forms/recordForms';
 import {reuseOrder, thenAndNow, withTodaysPrices} from '../domain/orders/reuse';
-import {selectIngredientsById, selectSettings} from '../store/selectors';
+import {
+  selectCostsThenAndNow,
+  selectIngredientsById,
+  selectSettings,
+} from '../store/selectors';
 import useForm from './useForm';
 import useFormat from './useFormat';
 
@@ -15,6 +19,9 @@ const useReuseDraft = (source, sourceLines, given) => {
   const format = useFormat();
   const ingredients = useSelector(selectIngredientsById);
   const settings = useSelector(selectSettings);
+  const costed = useSelector(state =>
+    selectCostsThenAndNow(state, sourceLines, source.currency),
+  );
   const [initialValues] = useState(() => ({
     customerId: given.customerId ?? null,
     title: given.title ?? source.title,
@@ -34,7 +41,7 @@ const useReuseDraft = (source, sourceLines, given) => {
       keepsNotes,
       keepsPrice,
     });
-    const comparison = thenAndNow(copy, ingredients, settings);
+    const comparison = thenAndNow(copy.order, costed, settings);
     const awaitsPriceChoice = Boolean(comparison) && !prices;
     const cake =
       prices === 'today'
@@ -48,6 +55,7 @@ const useReuseDraft = (source, sourceLines, given) => {
     keepsNotes,
     keepsPrice,
     prices,
+    costed,
     ingredients,
     settings,
   ]);

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
+import {cautionText} from '../domain/costing/cautions';
 import {priceOrder} from '../domain/costing/orderPrice';
 import {compareWithToday} from '../domain/costing/priceChanges';
 import {priceToHold} from '../domain/orders/heldPrice';
@@ -7,7 +8,7 @@ import {isOutdated} from '../domain/orders/snapshots';
 import {hasLivePrices} from '../domain/orders/stages';
 import {moveOrder, withPriceChoice} from '../store/commands/orders';
 import {
-  selectIngredientsById,
+  selectCostsThenAndNow,
   selectRecord,
   selectWholeOrder,
 } from '../store/selectors';
@@ -27,7 +28,7 @@ const useStageMoves = id => {
   const comparisonRows = useComparisonRows();
   const {askPriceChoice} = usePriceChoice(id);
 
-  const editedRecipes = ({parts}) => {
+  const editedRecipes = ({parts, currency}) => {
     const names = parts
       .filter(part =>
         isOutdated(
@@ -36,13 +37,9 @@ const useStageMoves = id => {
         ),
       )
       .map(part => part.name);
+    const caution = {name: 'edited', names: [...new Set(names)]};
     return names.length
-      ? [
-          {
-            name: 'edited',
-            text: t('caution.edited', {names: [...new Set(names)].join(', ')}),
-          },
-        ]
+      ? [{...caution, text: cautionText(caution, currency, format, t)}]
       : [];
   };
 
@@ -87,8 +84,7 @@ const useStageMoves = id => {
   const agreesToThaw = ({order, lines}, state) => {
     const comparison = compareWithToday(
       order,
-      lines,
-      selectIngredientsById(state),
+      selectCostsThenAndNow(state, lines, order.currency),
     );
     return (
       !comparison ||

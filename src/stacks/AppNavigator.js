@@ -63,7 +63,6 @@ const AppNavigator = () => {
       <Navigator
         // In a browser a detached screen has no size, and its list would draw every row.
         detachInactiveScreens={Platform.OS !== 'web'}
-
         screenOptions={({route}) => ({
           title: t(titleKeys(route)),
           header: props => <AppHeader {...props} />,

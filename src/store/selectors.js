@@ -1,9 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {ascendingBy, bucketBy, indexById} from '../domain/collections';
 import {pricedFrom} from '../domain/costing/lineCost';
+import {costThenAndNow} from '../domain/costing/priceChanges';
 import {createFormat} from '../domain/createFormat';
-import {thenAndNow} from '../domain/orders/reuse';
-import {hasLivePrices} from '../domain/orders/stages';
+import {awaitsPrices, thenAndNow} from '../domain/orders/reuse';
 import {isCurrent} from '../domain/orders/standing';
 import {nameKey} from '../domain/search';
 import {startingUnit} from '../domain/units/convert';
@@ -130,16 +130,25 @@ export const selectWholeOrder = ({shelves}, id) => {
   };
 };
 
+// Remembered by the lines, so that typing in an order does not cost them again.
+export const selectCostsThenAndNow = createSelector(
+  [
+    (_, lines) => lines,
+    (_, lines, currency) => currency,
+    selectIngredientsById,
+  ],
+  costThenAndNow,
+);
+
 // Then and now for a reused order whose prices she has yet to choose, or null.
 export const selectOpenPriceChoice = createSelector(
   [
     (_, order) => order,
-    (_, order, lines) => lines,
-    selectIngredientsById,
+    (state, order, lines) =>
+      awaitsPrices(order) &&
+      selectCostsThenAndNow(state, lines, order.currency),
     selectSettings,
   ],
-  (order, lines, ingredients, settings) =>
-    order.awaitsPriceChoice && hasLivePrices(order.stage)
-      ? thenAndNow({order, lines}, ingredients, settings)
-      : null,
+  (order, costed, settings) =>
+    costed ? thenAndNow(order, costed, settings) : null,
 );

@@ -10,24 +10,12 @@ import Glyph from '../common/Glyph';
 import FieldFrame from './FieldFrame';
 
 // A label, the chosen value and a chevron. Tapping it opens a list.
-const ChoiceRow = ({
-  name,
-  label,
-  text,
-  problem,
-  failedSaves,
-  hint,
-  onPress,
-}) => {
+const ChoiceRow = ({text, onPress, ...field}) => {
+  const {name, label, problem} = field;
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <FieldFrame
-      name={name}
-      label={label}
-      problem={problem}
-      failedSaves={failedSaves}
-      hint={hint}>
+    <FieldFrame {...field}>
       <Tappable
         onPress={onPress}
         style={[

@@ -6,22 +6,11 @@ import Cluster from '../common/Cluster';
 import FieldFrame from './FieldFrame';
 
 // The browser's own picker stands in for the phone's.
-const DateTimeControl = ({
-  hasTime,
-  name,
-  label,
-  value,
-  problem,
-  failedSaves,
-  onChange,
-}) => {
+const DateTimeControl = ({hasTime, value, onChange, ...field}) => {
+  const {name, label} = field;
   const {colors} = useTheme();
   return (
-    <FieldFrame
-      name={name}
-      label={label}
-      problem={problem}
-      failedSaves={failedSaves}>
+    <FieldFrame {...field}>
       <Cluster style={[styles.row, {borderColor: colors.line}]}>
         <AppText tone="muted">{label}</AppText>
         <input

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useProblemText from '../../hooks/useProblemText';
 import useReveal from '../../hooks/useReveal';
 import AppText from '../common/AppText';
 
@@ -15,8 +16,8 @@ const FieldFrame = ({
   extras,
 }) => {
   const {t} = useTranslation();
-  const cause =
-    problem && t(`problem.${problem.code}`, {replace: problem.params});
+  const problemText = useProblemText();
+  const cause = problem && problemText(problem);
   const reveal = useReveal(
     failedSaves,
     cause && t('problemPlace.field', {field: label, cause}),

@@ -6,22 +6,11 @@ import Cluster from '../common/Cluster';
 import FieldFrame from './FieldFrame';
 
 // Every unit on offer, by family, one tap away.
-const UnitField = ({
-  name,
-  label,
-  value,
-  families,
-  problem,
-  failedSaves,
-  onChange,
-}) => {
+const UnitField = ({value, families, onChange, ...field}) => {
+  const {name, label} = field;
   const {t} = useTranslation();
   return (
-    <FieldFrame
-      name={name}
-      label={label}
-      problem={problem}
-      failedSaves={failedSaves}>
+    <FieldFrame {...field}>
       <View role="radiogroup" aria-label={label} testID={`field-${name}`}>
         {families.map(({family, units, obstacle}) => (
           <View key={family}>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {hasLivePrices, isFinished} from '../../domain/orders/stages';
+import {awaitsPrices} from '../../domain/orders/reuse';
+import {isFinished} from '../../domain/orders/stages';
 import useWholeOrder from '../../hooks/useWholeOrder';
 import {selectOpenPriceChoice} from '../../store/selectors';
 import AppText from '../common/AppText';
@@ -30,7 +31,7 @@ const FlagsOfReuse = ({order}) => {
 
 // The ways in which the price of an order in a list may be too low.
 const OrderFlags = ({order}) =>
-  order.awaitsPriceChoice && hasLivePrices(order.stage) ? (
+  awaitsPrices(order) ? (
     <FlagsOfReuse order={order} />
   ) : (
     <Flags order={order} />

@@ -10,7 +10,7 @@ import LinkButton from '../buttons/LinkButton';
 import Cluster from '../common/Cluster';
 import StageTimeline from './StageTimeline';
 
-const LINK_ICONS = {back: 'arrow-left', cancel: 'cancel', undo: 'undo'};
+const LINK_ICONS = {back: 'arrow-left', cancel: 'cancel'};
 
 // `afterSaving` wraps an action so that the form's edits are saved first.
 const StageCard = ({order, form, afterSaving}) => {
@@ -22,10 +22,7 @@ const StageCard = ({order, form, afterSaving}) => {
   const moveBy = name => afterSaving(() => move(moves[name]));
   const forward = ['advance', 'reopen'].find(name => moves[name]);
   const canUndo = undo?.order.id === order.id && !form.hasChanges;
-  const links = [
-    ...['back', 'cancel'].filter(name => moves[name]),
-    ...(canUndo ? ['undo'] : []),
-  ];
+  const links = Object.keys(LINK_ICONS).filter(name => moves[name]);
 
   return (
     <>
@@ -39,21 +36,25 @@ const StageCard = ({order, form, afterSaving}) => {
           testID={`order-${forward}`}
         />
       ) : null}
-      {links.length ? (
+      {links.length || canUndo ? (
         <Cluster style={styles.links}>
           {links.map(name => (
             <LinkButton
               key={name}
               icon={LINK_ICONS[name]}
               label={t(`stageAction.${name}`)}
-              onPress={
-                name === 'undo'
-                  ? form.action(() => dispatch(undoMove()))
-                  : moveBy(name)
-              }
+              onPress={moveBy(name)}
               testID={`order-${name}`}
             />
           ))}
+          {canUndo ? (
+            <LinkButton
+              icon="undo"
+              label={t('stageAction.undo')}
+              onPress={form.action(() => dispatch(undoMove()))}
+              testID="order-undo"
+            />
+          ) : null}
         </Cluster>
       ) : null}
     </>

@@ -1,6 +1,6 @@
 import {bucketBy} from '../collections';
 import {decimalAndFraction, exact, ONE, sum} from '../numbers/exact';
-import {convertAmount, obstacleBetween} from '../units/convert';
+import {convertAmount, neverConverts, obstacleBetween} from '../units/convert';
 
 // A "basis" is what a cost is worked out from: {packPrice, packQty, packUnit,
 // densityGPerMl}. An ingredient is one, and each order line carries its own.
@@ -52,7 +52,7 @@ export const pricedFrom = (line, ingredient) => ({
 // leaves the amount to be typed again, in `unit`.
 export const swappedTo = (line, ingredient, unit) =>
   pricedFrom(
-    obstacleBetween(line.unit, ingredient.packUnit, null) === 'otherFamily'
+    neverConverts(line.unit, ingredient.packUnit)
       ? {...line, amount: null, exactAmount: null, unit}
       : line,
     ingredient,

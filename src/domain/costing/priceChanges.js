@@ -1,7 +1,7 @@
 import {bucketBy, sameData} from '../collections';
 import {sum} from '../numbers/exact';
-import {baseCostOf, basisOf, exclusionOf, pricedFrom} from './lineCost';
-import {priceOrder, scaleOf} from './orderPrice';
+import {basisOf, exclusionOf, pricedFrom} from './lineCost';
+import {costLines, priceCostedOrder, scaleOf} from './orderPrice';
 
 export const sameCostBasis = (one, other) =>
   one.currency === other.currency && sameData(basisOf(one), basisOf(other));
@@ -36,22 +36,34 @@ export const losesLine = (before, after, currency) =>
       !exclusionOf(line, currency) && exclusionOf(after[at], currency),
   );
 
-const ingredientChanges = (order, linesThen, linesNow) => {
-  const costOf = lines => {
-    const costs = lines.map(line =>
-      baseCostOf(line, order.currency)?.mul(
-        scaleOf(order.parts[line.part], order.servings),
-      ),
-    );
-    return costs.some(Boolean) ? sum(costs.filter(Boolean)) : null;
-  };
-  const byIngredient = lines => bucketBy(lines, line => line.ingredientId);
+// The slow half of a comparison, which only the lines, the currency and the price
+// list can change: the lines costed then and now, in all and by ingredient.
+export const costThenAndNow = (lines, currency, ingredientsById) => {
+  const linesNow = atTodaysPrices(lines, ingredientsById);
+  const byIngredient = some => bucketBy(some, line => line.ingredientId);
   const nowById = byIngredient(linesNow);
-  return [...byIngredient(linesThen)]
-    .map(([id, lines]) => ({
+  return {
+    before: costLines(lines, currency),
+    after: costLines(linesNow, currency),
+    ingredients: [...byIngredient(lines)].map(([id, own]) => ({
       name: nowById.get(id)[0].ingredientName,
-      before: costOf(lines),
-      after: costOf(nowById.get(id)),
+      before: costLines(own, currency),
+      after: costLines(nowById.get(id), currency),
+    })),
+  };
+};
+
+const ingredientChanges = (order, ingredients) => {
+  const scales = order.parts.map(part => scaleOf(part, order.servings));
+  const costOf = ({partSums}) =>
+    partSums.length
+      ? sum(partSums.flatMap((cost, at) => cost.mul(scales[at])))
+      : null;
+  return ingredients
+    .map(({name, before, after}) => ({
+      name,
+      before: costOf(before),
+      after: costOf(after),
     }))
     .filter(({before, after}) =>
       before && after ? !before.equals(after) : before !== after,
@@ -60,14 +72,8 @@ const ingredientChanges = (order, linesThen, linesNow) => {
 
 // The order as it stands beside the same order at today's prices, or null where
 // nothing differs. `dearerCosts` holds today's value of any field that has risen.
-export const compareWithToday = (
-  order,
-  lines,
-  ingredientsById,
-  dearerCosts = {},
-) => {
-  const linesNow = atTodaysPrices(lines, ingredientsById);
-  const ingredients = ingredientChanges(order, lines, linesNow);
+export const compareWithToday = (order, costed, dearerCosts = {}) => {
+  const ingredients = ingredientChanges(order, costed.ingredients);
   const costs = Object.entries(dearerCosts).map(([field, after]) => ({
     field,
     before: order[field],
@@ -77,7 +83,7 @@ export const compareWithToday = (
   return {
     ingredients,
     costs,
-    before: priceOrder(order, lines),
-    after: priceOrder({...order, ...dearerCosts}, linesNow),
+    before: priceCostedOrder(order, costed.before),
+    after: priceCostedOrder({...order, ...dearerCosts}, costed.after),
   };
 };

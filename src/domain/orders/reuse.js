@@ -2,6 +2,7 @@ import {atTodaysPrices, compareWithToday} from '../costing/priceChanges';
 import {newId} from '../newId';
 import {exact, exactText} from '../numbers/exact';
 import {defaultCostsIn, reviewedFor} from './orderRecord';
+import {hasLivePrices} from './stages';
 
 // A new enquiry with the source's recipes and costs. Parts with their own
 // servings grow in proportion, exactly.
@@ -32,6 +33,9 @@ export const reuseOrder = (source, sourceLines, choices) => {
   };
 };
 
+export const awaitsPrices = order =>
+  order.awaitsPriceChoice && hasLivePrices(order.stage);
+
 // Today's prices never cut her pay: a rate or overhead above the default stays.
 const dearerCosts = (order, settings) =>
   Object.fromEntries(
@@ -40,8 +44,9 @@ const dearerCosts = (order, settings) =>
     ),
   );
 
-export const thenAndNow = ({order, lines}, ingredientsById, settings) =>
-  compareWithToday(order, lines, ingredientsById, dearerCosts(order, settings));
+// `costed` is from costThenAndNow.
+export const thenAndNow = (order, costed, settings) =>
+  compareWithToday(order, costed, dearerCosts(order, settings));
 
 export const withTodaysPrices = (
   {order, lines},

@@ -24,10 +24,13 @@ export const familyOf = unit => UNITS[unit].family;
 export const baseUnitOf = unit => BASE_UNITS[familyOf(unit)];
 export const sizeOf = unit => UNITS[unit].factor;
 
+// No density joins pieces to a weight or a volume.
+export const neverConverts = (from, to) => (from === 'pc') !== (to === 'pc');
+
 // Why `from` cannot become `to`, or null if it can. `density` is in g/ml.
 export const obstacleBetween = (from, to, density) => {
   if (familyOf(from) === familyOf(to)) return null;
-  if (from === 'pc' || to === 'pc') return 'otherFamily';
+  if (neverConverts(from, to)) return 'otherFamily';
   return density ? null : 'needsDensity';
 };
 
@@ -58,6 +61,6 @@ export const familiesFor = ({packUnit, densityGPerMl}) =>
 
 // The unit that a new line starts on: the last one used, if it still fits.
 export const startingUnit = ({packUnit}, lastUnit) => {
-  if (lastUnit && (lastUnit === 'pc') === (packUnit === 'pc')) return lastUnit;
+  if (lastUnit && !neverConverts(lastUnit, packUnit)) return lastUnit;
   return {kg: 'g', l: 'ml', lb: 'oz'}[packUnit] ?? packUnit;
 };
